@@ -1,0 +1,11 @@
+export const PROJECT_ID = 'demo-tercet';
+export const LOOPBACK_HOST = '127.0.0.1';
+
+/** The first three repeat `firebase.dev.json`. */
+export const PORTS = {
+  auth: 9099,
+  firestore: 8080,
+  functions: 5001,
+  smtp: 2525,
+  metro: 8081,
+} as const;
