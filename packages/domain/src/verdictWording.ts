@@ -113,14 +113,33 @@ export function describeVotes(tally: Tally): string {
   return sentences.length === 0 ? 'All three chose this on their own.' : sentences.join(' ');
 }
 
+/** The disagreement that code adds when the synthesizer reports none for a split vote. */
+export function describeDissent(recommendation: string): string {
+  return `Would choose ${quoteText(recommendation)} instead.`;
+}
+
+function countChoices({ votes }: ShortlistEntry): number {
+  return votes.filter((vote) => vote.choice).length;
+}
+
 /** Explains a recommendation that has no majority or not the highest score. Null otherwise. */
 export function formatShortlistNotice(tally: Tally): string | null {
   const [recommended, runnerUp] = tally.shortlist;
-  if (!recommended || !runnerUp || isTie(tally)) return null;
-  const [topCount = 0] = getVoteCounts(tally.voteSplit);
-  const hasMajority = topCount * 2 > tally.advisorsUsed;
-  if (runnerUp.score > recommended.score) {
+  if (!recommended || !runnerUp) return null;
+  const hasHigherScore = runnerUp.score > recommended.score;
+  if (hasHigherScore && countChoices(runnerUp) < countChoices(recommended)) {
     return `${quoteText(runnerUp.option)} has a higher average score, but fewer advisors put it first.`;
   }
-  return hasMajority ? null : 'No option won a majority, so the higher average score decided.';
+  if (isTie(tally) || countChoices(recommended) * 2 > tally.advisorsUsed) return null;
+
+  // Without the user's options, the synthesizer picks among the options that have equal votes.
+  if (hasHigherScore) {
+    return `No option won a majority. ${quoteText(runnerUp.option)} has a higher average score, so the advisors’ reasoning decided.`;
+  }
+  const hasEqualRival = tally.shortlist
+    .slice(1)
+    .some((entry) => entry.score === recommended.score && countChoices(entry) > 0);
+  return hasEqualRival
+    ? 'No option won a majority, so the advisors’ reasoning decided.'
+    : 'No option won a majority, so the higher average score decided.';
 }
