@@ -1,0 +1,12 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+
+export function ScreenContainer({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.screen}>{children}</View>;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+}));

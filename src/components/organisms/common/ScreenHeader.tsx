@@ -1,0 +1,65 @@
+import { sizes, spacing } from '@tercet/tokens/layout';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../atoms/AppText';
+import { BrandGradient } from '../../atoms/BrandGradient';
+import { BrandMark } from '../../atoms/BrandMark';
+import { ContentColumn } from '../../atoms/ContentColumn';
+import { IconButton } from '../../molecules/common/IconButton';
+
+interface ScreenHeaderProps {
+  title: string;
+  hasBrandMark?: boolean;
+  onBack?: () => void;
+  /** Pills or icon buttons at the end of the bar. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  hasBrandMark = false,
+  onBack,
+  children,
+}: ScreenHeaderProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <BrandGradient style={{ paddingTop: insets.top }}>
+      <ContentColumn style={styles.bar}>
+        {onBack && (
+          <View style={styles.backButton}>
+            <IconButton
+              label="Back"
+              icon="chevron-back"
+              size={24}
+              color="onGradient"
+              onPress={onBack}
+            />
+          </View>
+        )}
+        {hasBrandMark && <BrandMark size={26} color="onGradient" />}
+        <AppText
+          role="heading"
+          variant="header"
+          color="onGradient"
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {children}
+      </ContentColumn>
+    </BrandGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: sizes.touchTarget + spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
+  backButton: { marginLeft: -spacing.md, marginRight: -spacing.sm },
+  title: { flexGrow: 1 },
+});

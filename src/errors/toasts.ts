@@ -1,0 +1,13 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { getErrorMessage } from './errorMessages';
+import { toAppError } from './toAppError';
+
+export function showToast(type: 'success' | 'info' | 'error', message: string): void {
+  Toast.show({ type, text1: message });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast('error', getErrorMessage(toAppError(error)));
+}

@@ -1,0 +1,13 @@
+import { usePurchaseSync } from '../hooks/billing/usePurchaseSync';
+import { useSubmittedDraftSync } from '../hooks/draft/useSubmittedDraftSync';
+import { useCouncilSync } from '../hooks/history/useCouncilSync';
+import { useAccountSync } from '../hooks/session/useAccountSync';
+
+/** Runs the listeners that last as long as a user is signed in, whatever screen is open. */
+export function AccountSync(): null {
+  useAccountSync();
+  useCouncilSync();
+  useSubmittedDraftSync();
+  usePurchaseSync();
+  return null;
+}
