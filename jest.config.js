@@ -1,5 +1,12 @@
 // Packages that ship only as ES modules, which Jest has to transform.
-const NODE_ESM_PACKAGES = ['ai', '@ai-sdk', '@workflow', 'eventsource-parser', 'nodemailer'];
+const NODE_ESM_PACKAGES = [
+  'ai',
+  '@ai-sdk',
+  '@workflow',
+  'eventsource-parser',
+  'nodemailer',
+  '@iconify-icons',
+];
 
 function createNodeProject(displayName, testMatch) {
   return {
