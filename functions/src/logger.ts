@@ -11,7 +11,9 @@ export interface Logger {
 /** Describes an error by class, code and call site. Its message is omitted because it can quote user text. */
 export function describeError(error: unknown): LogFields {
   if (!(error instanceof Error)) return { errorName: typeof error };
+  // The stack starts with the message, and a line of the message can look like a frame.
   const stackFrames = (error.stack ?? '')
+    .replace(error.message, '')
     .split('\n')
     .filter((line) => /^ {4}at .+:\d+:\d+\)?$/.test(line));
   return {
