@@ -32,7 +32,7 @@ export async function createVerdictBatch(
       .batch()
       // Changes no value, and fails when the document does not exist.
       .update(userSnapshot.ref, { id: userId })
-      // Changes the council's update time, so that a concurrent batch or deletion reads again.
+      // Changes the council's update time, so that only one of several concurrent batches commits.
       .update(
         councilSnapshot.ref,
         { revision: FieldValue.increment(1) },
