@@ -17,6 +17,11 @@ const PROTECTED_FIELDS = Object.entries({
   billingAccountId: 'other-account',
   freeUsedThisMonth: -1,
   monthKey: '2000-01',
+  dayKey: '2000-01-01',
+  proUsedToday: 0,
+  unchargedToday: 0,
+  overQuotaScreenedToday: 0,
+  reservations: [],
   role: 'operator',
 });
 
