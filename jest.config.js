@@ -5,6 +5,7 @@ const NODE_ESM_PACKAGES = [
   '@workflow',
   'eventsource-parser',
   'nodemailer',
+  'zod',
   '@iconify-icons',
 ];
 
@@ -28,7 +29,7 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     createNodeProject('unit', [
-      '{packages,functions,bench,scripts}/**/*.test.{ts,tsx}',
+      '{packages,functions,config,bench,scripts}/**/*.test.{ts,tsx}',
       'test/adapters/**/*.test.ts',
     ]),
     createNodeProject('emulator', ['test/{integration,rules,browser}/**/*.test.ts']),

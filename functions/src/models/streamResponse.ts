@@ -43,8 +43,8 @@ export async function streamResponse<Response, Parsed>(
       reasoning: 'low',
       maxOutputTokens: MAX_OUTPUT_TOKENS,
       maxRetries: 0,
-      // By default OpenAI stores the prompt and the response.
-      providerOptions: { openai: { store: false } },
+      // By default OpenAI stores the prompt and the response, and the SDK requests a summary of the thinking.
+      providerOptions: { openai: { store: false, reasoningSummary: null } },
       // The default handlers write to the console, and what they receive can contain the prompt.
       onError: ({ error }) => {
         streamErrors.push(error);

@@ -3,11 +3,13 @@ import type { Advisor } from '@tercet/domain/advisors';
 
 type StreamEvent = Record<string, unknown>;
 
+/** Stream endings that aimock does not generate for all three protocols. */
 interface Protocol {
   wire: RawResponse['raw']['wire'];
   /** The events of a response up to its first text. */
   buildOpening: (text: string) => StreamEvent[];
   buildErrorEvent: (message: string) => StreamEvent;
+  tokenLimitEvents: StreamEvent[];
 }
 
 const PROTOCOLS: Record<Advisor, Protocol> = {
@@ -27,6 +29,15 @@ const PROTOCOLS: Record<Advisor, Protocol> = {
       sequence_number: 3,
       error: { type: 'server_error', code: 'server_error', message },
     }),
+    tokenLimitEvents: [
+      {
+        type: 'response.incomplete',
+        response: {
+          incomplete_details: { reason: 'max_output_tokens' },
+          usage: { input_tokens: 1, output_tokens: 1 },
+        },
+      },
+    ],
   },
   claude: {
     wire: 'anthropic',
@@ -36,11 +47,17 @@ const PROTOCOLS: Record<Advisor, Protocol> = {
       { type: 'content_block_delta', index: 0, delta: { type: 'text_delta', text } },
     ],
     buildErrorEvent: (message) => ({ type: 'error', error: { type: 'overloaded_error', message } }),
+    tokenLimitEvents: [
+      { type: 'content_block_stop', index: 0 },
+      { type: 'message_delta', delta: { stop_reason: 'max_tokens' }, usage: { output_tokens: 1 } },
+      { type: 'message_stop' },
+    ],
   },
   gemini: {
     wire: 'gemini',
     buildOpening: (text) => [{ candidates: [{ content: { role: 'model', parts: [{ text }] } }] }],
     buildErrorEvent: (message) => ({ error: { code: 503, status: 'UNAVAILABLE', message } }),
+    tokenLimitEvents: [{ candidates: [{ finishReason: 'MAX_TOKENS' }] }],
   },
 };
 
@@ -48,6 +65,11 @@ const PROTOCOLS: Record<Advisor, Protocol> = {
 export function buildUnfinishedStream(provider: Advisor, text: string): RawResponse {
   const { wire, buildOpening } = PROTOCOLS[provider];
   return { raw: { wire, events: buildOpening(text) } };
+}
+
+export function buildTruncatedStream(provider: Advisor, text: string): RawResponse {
+  const { wire, buildOpening, tokenLimitEvents } = PROTOCOLS[provider];
+  return { raw: { wire, events: [...buildOpening(text), ...tokenLimitEvents] } };
 }
 
 export function buildErrorStream(provider: Advisor, text: string, message: string): RawResponse {
