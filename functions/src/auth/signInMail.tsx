@@ -18,9 +18,9 @@ interface SignInMailInput {
 
 // Subjects appear on lock screens and in mail server logs, so this one omits the code.
 const SUBJECT = 'Your Tercet code';
-const INSTRUCTION = 'Enter this code in Tercet to confirm that it’s you.';
+const INSTRUCTION = 'Enter it in Tercet to confirm it’s you.';
 const EXPIRY_NOTICE = `It works once and expires in ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes. Never share it with anyone.`;
-const IGNORE_NOTICE = 'Didn’t ask for a code? You can safely ignore this e-mail.';
+const IGNORE_NOTICE = 'If you didn’t ask for a code, you can safely ignore this message.';
 
 // Mail clients need inline styles. Those that support a dark theme apply these overrides.
 const DARK_STYLES = `@media (prefers-color-scheme:dark){

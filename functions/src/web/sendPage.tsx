@@ -21,7 +21,7 @@ function buildContentSecurityPolicy(stylesheet: string): string {
 }
 
 export function sendPage(response: Response, siteConfig: SiteConfig, page: Page): void {
-  const stylesheet = buildStylesheet(siteConfig);
+  const stylesheet = buildStylesheet(siteConfig, page.styles);
   const html = renderDocument(
     <PageDocument page={page} siteConfig={siteConfig} stylesheet={stylesheet} />,
   );

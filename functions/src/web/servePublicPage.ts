@@ -55,7 +55,7 @@ async function loadPage(context: ServerContext, request: Request, route: string)
   if (request.method === 'POST') {
     return submitDeletionForm(context, request.body, getClientIp(request));
   }
-  if (route.startsWith(SHARE_PATH_PREFIX)) {
+  if (request.path.startsWith(SHARE_PATH_PREFIX)) {
     return loadSharePage(context, route.slice(SHARE_PATH_PREFIX.length));
   }
   const buildPage = FIXED_PAGES.get(route) ?? buildNotFoundPage;

@@ -15,6 +15,7 @@ import swapHorizontal from '@iconify-icons/ion/swap-horizontal-outline';
 import time from '@iconify-icons/ion/time-outline';
 import unlink from '@iconify-icons/ion/unlink-outline';
 import warning from '@iconify-icons/ion/warning-outline';
+import { ADVISORS } from '@tercet/domain/advisors';
 import clsx from 'clsx';
 import type { JSX } from 'preact';
 
@@ -39,27 +40,41 @@ const ICONS = {
 
 export type IconName = keyof typeof ICONS;
 
-/** Defines each icon once per page, however often `Icon` repeats it. */
+const VIEW_BOX = '0 0 512 512';
+
+/** A verdict repeats these, so `IconSprite` defines them once. The other icons are inlined. */
+const SPRITE_ICON_NAMES: IconName[] = [...ADVISORS, 'checkmark', 'checkmarkCircle', 'gitBranch'];
+
+interface IconProps {
+  name: IconName;
+  color?: 'primary' | 'warning';
+}
+
 export function IconSprite(): JSX.Element {
   return (
     <svg class="visually-hidden" aria-hidden="true">
-      {Object.entries(ICONS).map(([name, { body }]) => (
-        <symbol id={`i-${name}`} viewBox="0 0 512 512" dangerouslySetInnerHTML={{ __html: body }} />
+      {SPRITE_ICON_NAMES.map((name) => (
+        <symbol
+          id={name}
+          viewBox={VIEW_BOX}
+          dangerouslySetInnerHTML={{ __html: ICONS[name].body }}
+        />
       ))}
     </svg>
   );
 }
 
-export function Icon({
-  name,
-  color,
-}: {
-  name: IconName;
-  color?: 'primary' | 'warning';
-}): JSX.Element {
-  return (
-    <svg class={clsx('icon', color)} aria-hidden="true">
-      <use href={`#i-${name}`} />
+export function Icon({ name, color }: IconProps): JSX.Element {
+  const attributes = { class: clsx('icon', color), 'aria-hidden': true };
+  return SPRITE_ICON_NAMES.includes(name) ? (
+    <svg {...attributes}>
+      <use href={`#${name}`} />
     </svg>
+  ) : (
+    <svg
+      {...attributes}
+      viewBox={VIEW_BOX}
+      dangerouslySetInnerHTML={{ __html: ICONS[name].body }}
+    />
   );
 }

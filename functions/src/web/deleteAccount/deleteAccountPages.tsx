@@ -8,6 +8,7 @@ import { Notice } from '../components/Notice';
 import type { Page } from '../page';
 import { buildStatusPage } from '../pages/statusPage';
 import { getSitePath } from '../siteLinks';
+import { FORM_STYLES } from '../styles/pageStyles';
 import { TextField } from './TextField';
 
 export const DELETE_ACCOUNT_PATH = '/delete-account';
@@ -35,6 +36,7 @@ function buildStepPage(stepNumber: number, state: FormState, content: ComponentC
   return {
     status: state.errors ? 400 : 200,
     title: 'Delete your account',
+    styles: FORM_STYLES,
     header: (
       <div class="page-title">
         <h1 class="text-display">Delete your account</h1>
@@ -122,7 +124,7 @@ export function buildDeletedPage(siteConfig: SiteConfig): Page {
     status: 200,
     icon: 'checkmarkCircle',
     title: 'Your account is deleted',
-    text: 'If this address had a Tercet account, it’s gone, with its councils and share links. Remove the app from your devices to clear the verdicts saved there.',
+    text: 'If this address had a Tercet account, it’s closed, its share links no longer work, and its data is being erased. Remove the app from your devices to clear the verdicts saved there.',
     link: { href: getSitePath(siteConfig, '/'), label: 'Done' },
   });
 }

@@ -7,11 +7,13 @@ import { IconRow } from '../components/IconRow';
 import { Section } from '../components/Section';
 import { StoreLinks } from '../components/StoreLinks';
 import type { Page } from '../page';
+import { LANDING_STYLES } from '../styles/pageStyles';
 
 export function buildLandingPage(siteConfig: SiteConfig): Page {
   return {
     title: 'Get the app',
     isIndexable: true,
+    styles: LANDING_STYLES,
     header: (
       <div class="hero">
         <h1 class="text-display">{TAGLINE}</h1>

@@ -2,6 +2,7 @@
 import type { ComponentChildren } from 'preact';
 import type { SiteConfig } from '../../siteConfig';
 import type { Page } from '../page';
+import { LEGAL_STYLES } from '../styles/pageStyles';
 
 export interface LegalSection {
   title: string;
@@ -27,6 +28,7 @@ export function buildLegalPage(
   return {
     title,
     isIndexable: true,
+    styles: LEGAL_STYLES,
     header: (
       <div class="page-title">
         <h1 class="text-display">{title}</h1>

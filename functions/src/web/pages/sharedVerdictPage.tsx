@@ -8,6 +8,7 @@ import { Icon } from '../components/Icon';
 import { StoreLinks } from '../components/StoreLinks';
 import type { Page } from '../page';
 import { getAppShareUrl } from '../siteLinks';
+import { VERDICT_STYLES } from '../styles/verdictStyles';
 import { ChecklistSection } from '../verdict/ChecklistSection';
 import { OptionsSection } from '../verdict/OptionsSection';
 import { PointSections } from '../verdict/PointSections';
@@ -60,6 +61,7 @@ export function buildSharedVerdictPage(
 ): Page {
   return {
     title: 'Shared council',
+    styles: VERDICT_STYLES,
     header: <Question text={question} />,
     banner: (
       <div class="tinted primary">

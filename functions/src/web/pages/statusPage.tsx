@@ -2,6 +2,7 @@
 import clsx from 'clsx';
 import { Icon, type IconName } from '../components/Icon';
 import type { Page } from '../page';
+import { STATUS_STYLES } from '../styles/pageStyles';
 
 interface StatusPageOptions {
   status: number;
@@ -16,6 +17,7 @@ export function buildStatusPage({ status, icon, title, text, link }: StatusPageO
   return {
     status,
     title,
+    styles: STATUS_STYLES,
     content: (
       <div class="status centered">
         <div class={clsx('status-icon tinted', status === 200 ? 'primary' : 'warning')}>

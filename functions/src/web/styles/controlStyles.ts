@@ -10,17 +10,9 @@ export const CONTROL_STYLES = `
 .button.outlined{color:var(--text);background:var(--surface);border-color:var(--border)}
 .button-row{display:flex;gap:${sm}px}
 .button-row>*{flex:1;padding-inline:${sm}px}
-.form{display:grid;gap:${lg}px}
-.field{width:100%;color:inherit;background:var(--surface);border-color:var(--inactive)}
-.field::placeholder{color:var(--secondaryText)}
-.field[aria-invalid=true]{border-color:var(--danger)}
 .notice{display:flex;gap:${sm}px;padding:${sm}px ${md}px;font-weight:500;border-radius:${radii.notice}px}
 .notice .icon{height:1.25rem}
 .chips{display:flex;flex-wrap:wrap;gap:6px;margin-top:${sm}px}
 .chips li{position:relative;display:flex;align-items:center;gap:${xs}px;padding:${xs}px 10px;font-size:.75rem;line-height:1rem;font-weight:600;border:1px solid transparent;border-radius:${radii.pill}px}
 .chips .filled{color:var(--onPrimary);background:var(--accent)}
-.chips .outlined{color:var(--secondaryText);border-color:var(--border)}
-.action-bar{position:sticky;bottom:0;padding-block:${md}px;background:var(--surface);border-top:1px solid var(--border)}
-summary::-webkit-details-marker{display:none}
-[open]>summary.button{color:var(--text);background:none}
-[open]>summary::after{content:"";width:8px;height:8px;margin:-4px 0 0 ${md}px;border:solid;border-width:0 2px 2px 0;rotate:45deg}`;
+.chips .outlined{color:var(--secondaryText);border-color:var(--border)}`;

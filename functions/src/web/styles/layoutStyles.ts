@@ -2,7 +2,7 @@ import { radii, sizes, spacing } from '@tercet/tokens/layout';
 import { typography } from '@tercet/tokens/typography';
 import { BRAND_GRADIENT, FONT_FAMILY, formatTextStyle } from './tokenStyles';
 
-const { xs, sm, md, lg, xl, xxl } = spacing;
+const { xs, sm, md, lg, xl } = spacing;
 
 export const LAYOUT_STYLES = `
 *{box-sizing:border-box;margin:0;min-width:0}
@@ -25,14 +25,11 @@ strong,.strong{font-weight:600}
 .icon{flex:none;width:1.15em;height:1.15em}
 .gradient{--focus:var(--onGradient);padding-block:${md}px;color:var(--onGradient);background:radial-gradient(circle at calc(100% - 44px) 0,var(--gradientCircle) 70px,transparent 71px),radial-gradient(circle at 66% calc(100% + 8px),var(--gradientCircle) 48px,transparent 49px),${BRAND_GRADIENT}}
 .logo{display:flex;align-items:center;gap:10px;width:fit-content;min-height:${sizes.touchTarget}px;color:inherit;text-decoration:none}
-.page-title{display:grid;gap:${xs}px;padding-block:${lg}px ${md}px}
-.hero{display:grid;gap:${lg}px;max-width:460px;padding-block:56px ${xxl}px}
-.hero h1{max-width:11em}
 main{flex:1;display:flex;flex-direction:column;gap:${xl}px;padding-block:${lg}px ${sm}px}
 footer{display:flex;flex-wrap:wrap;justify-content:center;column-gap:${xl}px;padding-bottom:${sm}px}
 footer a{display:flex;align-items:center;min-height:${sizes.touchTarget}px;color:var(--secondaryText)}
 .section>h2,.section>p:not(.card){padding-inline:${xs}px}
-.section:first-child,.legal:first-child{margin-top:${sm}px}
+main>section:not(.card):first-child{margin-top:${sm}px}
 .card{--padding:${lg}px;padding:var(--padding);background:var(--surface);border:1px solid var(--border);border-radius:${radii.card}px}
 .divided{padding:0}
 .divided>li{padding:${lg}px var(--padding)}
@@ -40,10 +37,4 @@ footer a{display:flex;align-items:center;min-height:${sizes.touchTarget}px;color
 .icon-row{display:flex;gap:${md}px}
 .icon-row>.icon{width:1.25rem;height:1.375rem}
 .icon-row>div{flex:1}
-.legal{display:grid;gap:${md}px}
-.legal+.legal{padding-top:${xl}px;border-top:1px solid var(--border)}
-.status{display:grid;justify-items:center;gap:${md}px;max-width:400px;margin:auto;padding-block:${xxl}px 64px}
-.status-icon{display:grid;place-items:center;width:72px;height:72px;margin-bottom:${sm}px;border-radius:50%;font-size:28px}
-.status h1{text-wrap:balance}
-.status .button{min-width:220px;margin-top:${md}px}
-@media (min-width:${sizes.contentMaxWidth}px){.card{--padding:${xl}px}main{padding-top:${xl}px}.hero h1{font-size:2.75rem;line-height:1.1}}`;
+@media (min-width:${sizes.contentMaxWidth}px){.card{--padding:${xl}px}main{padding-top:${xl}px}}`;

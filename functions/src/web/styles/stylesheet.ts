@@ -6,11 +6,11 @@ import { FONT_PATH } from '../staticFiles';
 import { CONTROL_STYLES } from './controlStyles';
 import { LAYOUT_STYLES } from './layoutStyles';
 import { formatTextStyle } from './tokenStyles';
-import { VERDICT_STYLES } from './verdictStyles';
 
 const ACCENT_NAMES: AccentName[] = ['primary', 'gpt', 'claude', 'gemini', 'warning', 'danger'];
 
-function formatColorVariables(colors: Colors): string {
+// Only the app has sheets, shadows and header pills.
+function formatColorVariables({ scrim, shadow, gradientPill, ...colors }: Colors): string {
   const declarations = Object.entries(colors).map(([name, value]) => `--${name}:${value}`);
   return `:root{${declarations.join(';')}}`;
 }
@@ -26,8 +26,10 @@ const TOKEN_STYLES = [
   ),
 ].join('');
 
-export function buildStylesheet(siteConfig: SiteConfig): string {
+export function buildStylesheet(siteConfig: SiteConfig, pageStyles: string): string {
   const fontUrl = getSitePath(siteConfig, FONT_PATH);
   const fontFace = `@font-face{font-family:Inter;font-weight:100 900;font-display:swap;src:url("${fontUrl}")}`;
-  return [fontFace, TOKEN_STYLES, LAYOUT_STYLES, CONTROL_STYLES, VERDICT_STYLES].join('');
+  return [fontFace, TOKEN_STYLES, LAYOUT_STYLES, CONTROL_STYLES, pageStyles]
+    .join('')
+    .replaceAll('\n', '');
 }

@@ -10,6 +10,7 @@ export const VERDICT_STYLES = `
 #expand:focus-visible~.expand{outline:2px solid}
 .banner{gap:${sm}px;padding-block:10px;font-weight:500}
 .banner :last-child{margin-left:auto;font-weight:500}
+.card>.notice{margin-bottom:${xs}px}
 .consensus{display:flex;align-items:center;gap:${lg}px;margin-top:${xs}px;padding-top:${lg}px;border-top:1px solid var(--border)}
 .consensus>div{display:grid;gap:2px}
 .ring{flex:none;width:84px;height:84px}
@@ -24,4 +25,8 @@ export const VERDICT_STYLES = `
 .points{display:grid;gap:${lg}px}
 .bullets li{display:flex;gap:${sm}px}
 .bullets li::before{content:"•"}
+.action-bar{position:sticky;bottom:0;padding-block:${md}px;background:var(--surface);border-top:1px solid var(--border)}
+summary::-webkit-details-marker{display:none}
+[open]>summary.button{color:var(--text);background:none}
+[open]>summary::after{content:"";width:8px;height:8px;margin:-4px 0 0 ${md}px;border:solid;border-width:0 2px 2px 0;rotate:45deg}
 @media (min-width:${sizes.contentMaxWidth}px){.question{margin-block:${sm}px ${md}px;font-size:1.25rem;line-height:1.75rem}}`;
