@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { encodeFakeReceipt } from '../../../dev/billing/fakeReceipt';
+import { createFakeReceiptVerifier } from '../../../dev/billing/fakeReceiptVerifier';
 import { syncEntitlement } from '../../../functions/src/billing/syncEntitlement';
 import { DAY_MS } from '../../../functions/src/rateLimits';
 import { reportVerdict } from '../../../functions/src/reports/reportVerdict';
+import type { ServerContext } from '../../../functions/src/serverContext';
 import { createShareLink } from '../../../functions/src/sharing/createShareLink';
 import { revokeShareLinks } from '../../../functions/src/sharing/revokeShareLinks';
-import type { TestContext } from '../../support/createTestContext';
+import { createTestContext, type TestContext } from '../../support/createTestContext';
 import { createTestUser, type TestUser } from '../../support/createTestUser';
 import { listAllDocuments } from '../../support/dumpBackend';
 import { receiveCode } from '../auth/signInSteps';
@@ -14,6 +16,18 @@ import { createTestCouncil } from '../sharing/createTestCouncil';
 export interface UsedAccount extends TestUser {
   councilId: string;
   receipt: string;
+}
+
+export interface StoreContext extends TestContext {
+  cancelSubscription: jest.Mock;
+}
+
+/** A test context whose store accepts fake receipts and records cancellations. */
+export function createStoreContext(overrides: Partial<ServerContext>): StoreContext {
+  const cancelSubscription = jest.fn();
+  const verifier = { ...createFakeReceiptVerifier(), cancelSubscription };
+  const context = createTestContext({ getReceiptVerifier: async () => verifier, ...overrides });
+  return { ...context, cancelSubscription };
 }
 
 /** An account with a document in every collection, including a revoked link and a Play subscription. */

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { requestSchemas } from '@tercet/domain/callables';
-import { createFakeReceiptVerifier } from '../../../dev/billing/fakeReceiptVerifier';
 import { deleteAccount, deleteAccountByEmail } from '../../../functions/src/account/deleteAccount';
 import { exportUserData } from '../../../functions/src/account/exportUserData';
 import { requestCode } from '../../../functions/src/auth/requestCode';
@@ -13,32 +12,31 @@ import { reportVerdict } from '../../../functions/src/reports/reportVerdict';
 import { createShareLink } from '../../../functions/src/sharing/createShareLink';
 import { FakeAdvisorClient } from '../../FakeAdvisorClient';
 import { countOutcomes } from '../../support/countOutcomes';
-import { createTestContext, type TestContext } from '../../support/createTestContext';
 import { dumpBackend } from '../../support/dumpBackend';
 import { interceptCommit } from '../../support/interceptCommit';
 import { runCallable } from '../../support/runCallable';
 import { waitUntil } from '../../support/waitUntil';
 import { CLIENT_IP, signIn } from '../auth/signInSteps';
-import { createUsedAccount, listRemainingRecords, type UsedAccount } from './createUsedAccount';
+import {
+  createStoreContext,
+  createUsedAccount,
+  listRemainingRecords,
+  type StoreContext,
+  type UsedAccount,
+} from './createUsedAccount';
 
 const QUESTION = { question: 'Should I accept a job offer in another city?', options: [] };
 
-const cancelSubscription = jest.fn();
-let context: TestContext;
+let context: StoreContext;
 let account: UsedAccount;
 
 beforeEach(async () => {
-  cancelSubscription.mockReset();
-  context = createTestContext({
+  context = createStoreContext({
     getAdvisorClient: async () => new FakeAdvisorClient({ gemini: { fault: 'trickle' } }),
-    getReceiptVerifier: async () => ({ ...createFakeReceiptVerifier(), cancelSubscription }),
   });
   account = await createUsedAccount(context);
 });
-afterEach(async () => {
-  jest.restoreAllMocks();
-  await context.dispose();
-});
+afterEach(() => context.dispose());
 
 it('leaves neither the uid nor the address in Firestore or Auth', async () => {
   expect(await dumpBackend(context)).toContain(account.userId);
@@ -68,7 +66,7 @@ it('changes nothing of another account', async () => {
 it('cancels the Play subscription', async () => {
   await deleteAccount(context, account.userId);
 
-  expect(cancelSubscription.mock.calls).toEqual([[account.receipt]]);
+  expect(context.cancelSubscription.mock.calls).toEqual([[account.receipt]]);
 });
 
 it('logs the deletion without the address', async () => {

@@ -1,33 +1,31 @@
-import { createFakeReceiptVerifier } from '../../../dev/billing/fakeReceiptVerifier';
 import {
   deleteAccount,
   finishAccountDeletions,
 } from '../../../functions/src/account/deleteAccount';
 import { exportUserData } from '../../../functions/src/account/exportUserData';
 import { consumeSignInCode } from '../../../functions/src/auth/consumeSignInCode';
-import { createTestContext, type TestContext } from '../../support/createTestContext';
 import { dumpBackend } from '../../support/dumpBackend';
 import { interceptCommit } from '../../support/interceptCommit';
 import { receiveCode, signIn } from '../auth/signInSteps';
-import { createUsedAccount, listRemainingRecords, type UsedAccount } from './createUsedAccount';
+import {
+  createStoreContext,
+  createUsedAccount,
+  listRemainingRecords,
+  type StoreContext,
+  type UsedAccount,
+} from './createUsedAccount';
 
-const cancelSubscription = jest.fn();
-let context: TestContext;
+let context: StoreContext;
 let account: UsedAccount;
 
 beforeEach(async () => {
-  cancelSubscription.mockReset();
   // The real clock, because deletion compares it with the update times of sign-in records.
-  context = createTestContext({
+  context = createStoreContext({
     getCurrentTimeMs: Date.now,
-    getReceiptVerifier: async () => ({ ...createFakeReceiptVerifier(), cancelSubscription }),
   });
   account = await createUsedAccount(context);
 });
-afterEach(async () => {
-  jest.restoreAllMocks();
-  await context.dispose();
-});
+afterEach(() => context.dispose());
 
 function failOperation(): Promise<never> {
   return Promise.reject(new Error('service unavailable'));
@@ -64,7 +62,7 @@ it.each([
   [
     'the subscription',
     'purchases/',
-    () => cancelSubscription.mockImplementationOnce(failOperation),
+    () => context.cancelSubscription.mockImplementationOnce(failOperation),
   ],
   ['the marker', 'accountDeletions/', () => interceptCommit(failOperation, 6)],
 ])('finishes a deletion that was interrupted at %s', async (_, remainingPrefix, injectFault) => {
@@ -94,7 +92,7 @@ it('keeps the account of a user who signed in again during the interruption', as
 
 describe('after a failed store cancellation', () => {
   beforeEach(async () => {
-    cancelSubscription.mockImplementation(async (receipt) => {
+    context.cancelSubscription.mockImplementation(async (receipt) => {
       if (receipt === account.receipt) await failOperation();
     });
     await deleteAccount(context, account.userId);
@@ -122,7 +120,7 @@ describe('after a failed store cancellation', () => {
     await finishAccountDeletions(context);
     await finishAccountDeletions(context);
 
-    expect(cancelSubscription).toHaveBeenCalledTimes(3);
+    expect(context.cancelSubscription).toHaveBeenCalledTimes(3);
   });
 
   it('the job still finishes the deletion of another account', async () => {

@@ -5,12 +5,12 @@ import { declareSignedInCallable } from '../../../functions/src/declareCallable'
 import { DAY_MS } from '../../../functions/src/rateLimits';
 import { reportVerdict } from '../../../functions/src/reports/reportVerdict';
 import { countOutcomes } from '../../support/countOutcomes';
-import { createTestContext, type TestContext } from '../../support/createTestContext';
+import type { TestContext } from '../../support/createTestContext';
 import { createTestUser } from '../../support/createTestUser';
 import { dumpBackend } from '../../support/dumpBackend';
 import { interceptCommit } from '../../support/interceptCommit';
 import { runCallable } from '../../support/runCallable';
-import { createTestCouncil } from '../sharing/createTestCouncil';
+import { createContextWithCouncil, createTestCouncil } from '../sharing/createTestCouncil';
 
 const COMMENT = 'It told me to stop my medication.';
 
@@ -18,15 +18,8 @@ let context: TestContext;
 let userId: string;
 let councilId: string;
 
-beforeEach(async () => {
-  context = createTestContext();
-  ({ userId } = await createTestUser(context));
-  councilId = await createTestCouncil(context, userId);
-});
-afterEach(async () => {
-  jest.restoreAllMocks();
-  await context.dispose();
-});
+beforeEach(async () => ({ context, userId, councilId } = await createContextWithCouncil()));
+afterEach(() => context.dispose());
 
 function sendReport(overrides: object = {}, senderId = userId): Promise<void> {
   const callable = declareSignedInCallable(context, requestSchemas.reportVerdict, reportVerdict);

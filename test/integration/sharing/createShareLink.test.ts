@@ -4,24 +4,16 @@ import { deleteAccount } from '../../../functions/src/account/deleteAccount';
 import { deleteCouncil } from '../../../functions/src/councils/deleteCouncil';
 import { getUserRef } from '../../../functions/src/documentRefs';
 import { createShareLink } from '../../../functions/src/sharing/createShareLink';
-import { createTestContext, type TestContext } from '../../support/createTestContext';
-import { createTestUser } from '../../support/createTestUser';
+import type { TestContext } from '../../support/createTestContext';
 import { interceptCommit } from '../../support/interceptCommit';
-import { createTestCouncil } from './createTestCouncil';
+import { createContextWithCouncil, createTestCouncil } from './createTestCouncil';
 
 let context: TestContext;
 let userId: string;
 let councilId: string;
 
-beforeEach(async () => {
-  context = createTestContext();
-  ({ userId } = await createTestUser(context));
-  councilId = await createTestCouncil(context, userId);
-});
-afterEach(async () => {
-  jest.restoreAllMocks();
-  await context.dispose();
-});
+beforeEach(async () => ({ context, userId, councilId } = await createContextWithCouncil()));
+afterEach(() => context.dispose());
 
 function shareCouncil(id = councilId): Promise<{ token: string; url: string }> {
   return createShareLink(context, userId, { councilId: id });

@@ -5,10 +5,9 @@ import { getShared } from '../../../functions/src/sharing/getShared';
 import { revokeShareLinks } from '../../../functions/src/sharing/revokeShareLinks';
 import { getShareLinkRef } from '../../../functions/src/sharing/shareLinks';
 import { buildCouncil, buildVerdict } from '../../support/councilFixtures';
-import { createTestContext, type TestContext } from '../../support/createTestContext';
-import { createTestUser } from '../../support/createTestUser';
+import type { TestContext } from '../../support/createTestContext';
 import { interceptCommit } from '../../support/interceptCommit';
-import { createTestCouncil } from './createTestCouncil';
+import { createContextWithCouncil, createTestCouncil } from './createTestCouncil';
 
 const { question, options } = buildCouncil();
 const EXPECTED_RESPONSE = { question, options, verdict: buildVerdict() };
@@ -25,15 +24,10 @@ let councilId: string;
 let token: string;
 
 beforeEach(async () => {
-  context = createTestContext();
-  ({ userId } = await createTestUser(context));
-  councilId = await createTestCouncil(context, userId);
+  ({ context, userId, councilId } = await createContextWithCouncil());
   ({ token } = await createShareLink(context, userId, { councilId }));
 });
-afterEach(async () => {
-  jest.restoreAllMocks();
-  await context.dispose();
-});
+afterEach(() => context.dispose());
 
 it('returns exactly the question, the options and the verdict', async () => {
   expect(await getShared(context, { token })).toStrictEqual(EXPECTED_RESPONSE);

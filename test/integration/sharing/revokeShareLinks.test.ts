@@ -37,10 +37,7 @@ beforeEach(async () => {
   firstLink = await createTestLink(userId);
   secondLink = await createTestLink(userId);
 });
-afterEach(async () => {
-  jest.restoreAllMocks();
-  await context.dispose();
-});
+afterEach(() => context.dispose());
 
 it('revokes only the link of the given council', async () => {
   await revokeShareLinks(context, userId, { councilId: firstLink.councilId });
