@@ -46,7 +46,7 @@ function changeUnlessOverdue(
 function watchCouncil(
   context: ServerContext,
   councilRef: DocumentReference,
-  attemptId: string,
+  claim: CommittedChange,
 ): Pick<Attempt, 'signal' | 'advisorSignals' | 'stop'> {
   const controller = new AbortController();
   const advisorControllers = mapAdvisors(() => new AbortController());
@@ -57,8 +57,12 @@ function watchCouncil(
   }
 
   function handleSnapshot(snapshot: DocumentSnapshot): void {
+    // A snapshot from before the claim would show another `attemptId`.
+    if (snapshot.updateTime && snapshot.updateTime < claim.writeTime) return;
     const { data: council } = storedCouncilSchema.safeParse(snapshot.data());
-    if (council?.attemptId !== attemptId || !isActiveStatus(council.status)) return abortAll();
+    if (council?.attemptId !== claim.council.attemptId || !isActiveStatus(council.status)) {
+      return abortAll();
+    }
     for (const advisor of ADVISORS) {
       if (!isAdvisorPending(council.advisorStatuses[advisor])) advisorControllers[advisor].abort();
     }
@@ -87,15 +91,12 @@ export async function startAttempt(
 ): Promise<Attempt | null> {
   const councilRef = getCouncilRef(context.firestore, councilId);
   const attemptId = randomUUID();
-  const [claim, flags, client] = await Promise.all([
-    changeUnlessOverdue(context, councilRef, () => ({ fields: { attemptId } })),
-    readFlags(context),
-    context.getAdvisorClient(),
-  ]);
+  const claim = await changeUnlessOverdue(context, councilRef, () => ({ fields: { attemptId } }));
   if (!claim || !isActiveStatus(claim.council.status)) return null;
 
   const { council } = claim;
-  const watcher = watchCouncil(context, councilRef, attemptId);
+  const [flags, client] = await Promise.all([readFlags(context), context.getAdvisorClient()]);
+  const watcher = watchCouncil(context, councilRef, claim);
   let lastCommit: Promise<CommittedChange | null> = Promise.resolve(claim);
 
   function commit(buildChange: ChangeBuilder): Promise<CommittedChange | null> {

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Advisor } from '@tercet/domain/advisors';
+import { normalizeText } from '@tercet/domain/text';
 import { getRunRef } from '../documentRefs';
 import { describeError } from '../logger';
 import { isWriteConflict } from '../retryOnConflict';
@@ -33,10 +34,11 @@ export function startReasoningWriter(
     let storedReasoning: string | null = null;
     while (lastUpdateTime) {
       await sleep(WRITE_INTERVAL_MS, undefined, { signal: controller.signal });
-      if (latestReasoning === storedReasoning) continue;
-      storedReasoning = latestReasoning;
-      const result = await runRef.update({ reasoning: storedReasoning }, { lastUpdateTime });
-      lastUpdateTime = result.writeTime;
+      // A chunk can end inside an emoji, which Firestore would reject.
+      const reasoning = latestReasoning && normalizeText(latestReasoning);
+      if (reasoning === storedReasoning) continue;
+      lastUpdateTime = (await runRef.update({ reasoning }, { lastUpdateTime })).writeTime;
+      storedReasoning = reasoning;
     }
   }
 

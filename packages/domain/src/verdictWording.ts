@@ -134,7 +134,7 @@ export function formatShortlistNotice(tally: Tally): string | null {
 
   // Without the user's options, the synthesizer picks among the options that have equal votes.
   if (hasHigherScore) {
-    return `No option won a majority. ${quoteText(runnerUp.option)} has a higher average score, so the advisors’ reasoning decided.`;
+    return `No option won a majority, so the advisors’ reasoning decided. ${quoteText(runnerUp.option)} has a higher average score.`;
   }
   const hasEqualRival = tally.shortlist
     .slice(1)
