@@ -9,6 +9,24 @@ const NODE_ESM_PACKAGES = [
   '@iconify-icons',
 ];
 
+// Prefixes of the packages that React Native loads as untranspiled source or ES modules.
+const NATIVE_SOURCE_PREFIXES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'react-error-boundary',
+  '@shopify/flash-list',
+  'marked',
+  'github-slugger',
+  '@jsamr',
+];
+
 function createNodeProject(displayName, testMatch) {
   return {
     displayName,
@@ -25,13 +43,36 @@ function createNodeProject(displayName, testMatch) {
   };
 }
 
+function createNativeProject(platform, testMatch) {
+  const { transform, setupFiles, haste, moduleFileExtensions, moduleNameMapper } = require(
+    `jest-expo/${platform}/jest-preset`,
+  );
+  return {
+    displayName: platform,
+    testMatch: testMatch.map((glob) => `<rootDir>/${glob}`),
+    transform,
+    setupFiles,
+    haste,
+    moduleFileExtensions,
+    moduleNameMapper,
+    testEnvironment: '<rootDir>/test/jest/nativeEnvironment.js',
+    resolver: '<rootDir>/test/jest/nativeResolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/jest/setUpNative.js'],
+    transformIgnorePatterns: [`/node_modules/(?!${NATIVE_SOURCE_PREFIXES.join('|')})`],
+  };
+}
+
+const ACCEPTANCE_TESTS = 'test/acceptance/**/*.test.tsx';
+
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     createNodeProject('unit', [
       '{packages,functions,config,bench,scripts}/**/*.test.{ts,tsx}',
       'test/adapters/**/*.test.ts',
     ]),
     createNodeProject('emulator', ['test/{integration,rules,browser}/**/*.test.ts']),
+    createNativeProject('ios', ['{src,dev,modules}/**/*.test.{ts,tsx}', ACCEPTANCE_TESTS]),
+    createNativeProject('android', [ACCEPTANCE_TESTS]),
   ],
 };

@@ -1,0 +1,16 @@
+const resolveWorklets = require('react-native-worklets/jest/resolver');
+
+// The Firebase SDKs reach the emulators through their Node builds. Only `@firebase/auth` keeps its
+// React Native build, which has the AsyncStorage persistence.
+const NODE_BUILD_REQUEST = /^(firebase\/|@firebase\/(?!auth$)|firebase-(admin|functions))/;
+const NODE_ONLY_PACKAGE =
+  /node_modules\/(firebase-(admin|functions)|@google-cloud|google-|gaxios|gcp-|jwks-rsa)/;
+
+module.exports = (request, options) => {
+  const needsNodeBuild =
+    NODE_BUILD_REQUEST.test(request) || NODE_ONLY_PACKAGE.test(options.basedir);
+  return resolveWorklets(
+    request,
+    needsNodeBuild ? { ...options, conditions: ['node', 'require', 'default'] } : options,
+  );
+};
