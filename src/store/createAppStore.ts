@@ -11,6 +11,7 @@ import { flagsSlice } from './flagsSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice, userIdChanged } from './sessionSlice';
 import { signInSlice } from './signInSlice';
+import { subscriptionSlice } from './subscriptionSlice';
 
 const reduceSlices = combineSlices(
   connectionSlice,
@@ -20,6 +21,7 @@ const reduceSlices = combineSlices(
   preferencesSlice,
   sessionSlice,
   signInSlice,
+  subscriptionSlice,
 );
 
 export type RootState = ReturnType<typeof reduceSlices>;

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { formatQuantity } from '../../../wording/numbers';
+import { describeDailyReset } from '../../../wording/paywallWording';
+import { Pill } from '../../atoms/Pill';
+import { ScreenContainer } from '../../atoms/ScreenContainer';
+import { ActionBar } from '../../molecules/common/ActionBar';
+import { MessageState } from '../../molecules/common/MessageState';
+import { PaywallHeader } from './PaywallHeader';
+
+interface DailyLimitViewProps {
+  proDailyLimit: number;
+  nowMs: number;
+  onClose: () => void;
+}
+
+export function DailyLimitView({
+  proDailyLimit,
+  nowMs,
+  onClose,
+}: DailyLimitViewProps): ReactElement {
+  return (
+    <ScreenContainer>
+      <PaywallHeader
+        message={`Up to ${formatQuantity(proDailyLimit, 'council')} a day.`}
+        onClose={onClose}
+      />
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
+        <MessageState
+          icon="time-outline"
+          title="You’ve reached today’s limit"
+          message={`You can ask again ${describeDailyReset(nowMs)}.`}
+        >
+          <Pill icon="checkmark" label="Your question is saved" />
+        </MessageState>
+      </ScrollView>
+      <ActionBar buttons={[{ label: 'Done', onPress: onClose }]} />
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({ body: { flexGrow: 1 } });

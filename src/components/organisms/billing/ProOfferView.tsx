@@ -1,0 +1,67 @@
+import { spacing } from '@tercet/tokens/layout';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { formatQuantity } from '../../../wording/numbers';
+import { AppText } from '../../atoms/AppText';
+import { ContentColumn } from '../../atoms/ContentColumn';
+import { FadeInView } from '../../atoms/FadeInView';
+import { ScreenContainer } from '../../atoms/ScreenContainer';
+import { IconTextRow } from '../../molecules/common/IconTextRow';
+import { CheckoutPanel, type CheckoutPanelProps } from './CheckoutPanel';
+import { PaywallHeader } from './PaywallHeader';
+
+/** Below this height, in points at the default text size, a docked checkout leaves no room to scroll. */
+const MIN_DOCKED_LAYOUT_HEIGHT = 520;
+
+interface ProOfferViewProps extends CheckoutPanelProps {
+  message: string;
+  proDailyLimit: number;
+}
+
+export function ProOfferView({
+  message,
+  proDailyLimit,
+  ...panelProps
+}: ProOfferViewProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  const isDocked = height / fontScale >= MIN_DOCKED_LAYOUT_HEIGHT;
+  const benefits = [
+    {
+      icon: 'infinite-outline',
+      title: 'No monthly limit',
+      description: `Up to ${formatQuantity(proDailyLimit, 'council')} a day.`,
+    },
+    {
+      icon: 'git-compare-outline',
+      title: 'Room to explore',
+      description: 'Try other options and follow-ups freely.',
+    },
+    {
+      icon: 'close-circle-outline',
+      title: 'Cancel any time',
+      description: 'Your verdicts stay yours.',
+    },
+  ] as const;
+
+  return (
+    <ScreenContainer>
+      <PaywallHeader message={isDocked ? message : undefined} onClose={panelProps.onClose} />
+      <ScrollView alwaysBounceVertical={false}>
+        <ContentColumn style={styles.benefits}>
+          {!isDocked && <AppText weight={500}>{message}</AppText>}
+          {benefits.map((benefit, index) => (
+            <FadeInView key={benefit.title} index={index}>
+              <IconTextRow {...benefit} />
+            </FadeInView>
+          ))}
+        </ContentColumn>
+        {!isDocked && <CheckoutPanel {...panelProps} />}
+      </ScrollView>
+      {isDocked && <CheckoutPanel {...panelProps} />}
+    </ScreenContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  benefits: { gap: spacing.lg, paddingTop: 20, paddingBottom: spacing.sm },
+});
