@@ -18,15 +18,21 @@ const applePrivateKey = defineSecret('APPLE_PRIVATE_KEY');
 
 export const BILLING_SECRETS = [applePrivateKey];
 
+function requireValue(parameter: { name: string; value: () => string }): string {
+  const value = parameter.value();
+  if (!value) throw new Error(`setting ${parameter.name} must not be empty`);
+  return value;
+}
+
 /** Call this at run time, in a function that is bound to `BILLING_SECRETS`. */
 export function readAppStoreSettings({ applicationId, appleAppId }: SiteConfig): AppStoreSettings {
   return {
     applicationId,
     appleAppId,
-    issuerId: appleIssuerId.value(),
-    keyId: appleKeyId.value(),
-    privateKey: applePrivateKey.value(),
-    rootCertificates: appleRootCertificates.value(),
+    issuerId: requireValue(appleIssuerId),
+    keyId: requireValue(appleKeyId),
+    privateKey: requireValue(applePrivateKey),
+    rootCertificates: requireValue(appleRootCertificates),
     productionBaseUrl: 'https://api.storekit.apple.com',
     sandboxBaseUrl: 'https://api.storekit-sandbox.apple.com',
     timeoutMs: STORE_TIMEOUT_MS,

@@ -2,7 +2,7 @@ import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { isWriteConflict } from '../retryOnConflict';
 import type { ServerContext } from '../serverContext';
 import { getPurchaseCollection, queryUserPurchases } from './purchase';
-import { refreshPurchase } from './refreshPurchase';
+import { refreshPurchases } from './refreshPurchases';
 import { canResume } from './refreshSchedule';
 
 /** Also the number of concurrent store requests. */
@@ -14,9 +14,8 @@ export const REFRESH_TIME_LIMIT_MS = 420_000;
 /** Re-reads one user's purchases. A store failure is logged and changes nothing. */
 export async function refreshSubscription(context: ServerContext, userId: string): Promise<void> {
   const { docs } = await queryUserPurchases(context.firestore, userId).get();
-  for (const snapshot of docs) {
-    if (snapshot.get('nextRefreshAt')) await refreshPurchase(context, snapshot);
-  }
+  const scheduledSnapshots = docs.filter((snapshot) => snapshot.get('nextRefreshAt'));
+  await refreshPurchases(context, scheduledSnapshots);
 }
 
 /** Moves a failed purchase to the end of the queue, so that failures cannot starve the others. */
@@ -43,19 +42,13 @@ export async function refreshSubscriptions(context: ServerContext): Promise<void
     .limit(REFRESH_PAGE_SIZE);
   const counts = { refreshedCount: 0, failedCount: 0 };
 
-  async function refreshOrRequeue(snapshot: QueryDocumentSnapshot): Promise<void> {
-    if (await refreshPurchase(context, snapshot)) {
-      counts.refreshedCount += 1;
-    } else {
-      counts.failedCount += 1;
-      await requeuePurchase(snapshot, getCurrentTimeMs());
-    }
-  }
-
   let isComplete = false;
   while (!isComplete && getCurrentTimeMs() - startedAtMs < REFRESH_TIME_LIMIT_MS) {
     const { docs } = await pageQuery.get();
-    await Promise.all(docs.map(refreshOrRequeue));
+    const failedSnapshots = await refreshPurchases(context, docs);
+    for (const snapshot of failedSnapshots) await requeuePurchase(snapshot, getCurrentTimeMs());
+    counts.refreshedCount += docs.length - failedSnapshots.length;
+    counts.failedCount += failedSnapshots.length;
     isComplete = docs.length < REFRESH_PAGE_SIZE;
     if (!isComplete) pageQuery = pageQuery.startAfter(docs.at(-1));
   }
