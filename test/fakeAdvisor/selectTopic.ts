@@ -12,7 +12,7 @@ const TOPIC_KEYWORDS: [Topic, RegExp][] = [
   ],
   [
     BUSINESS_TOPIC,
-    /\b(business|start-?up|customers?|clients?|product|launch|pric(es?|ing)|hire|(co-?)?founder|investors?|revenue|supplier|bootstrap\w*|seed round)\b/gi,
+    /\b(business|start-?up|competitors?|br(oke|eak) even|funding|runway|customers?|clients?|product|launch|pric(es?|ing)|hire|(co-?)?founder|investors?|revenue|supplier|bootstrap\w*|seed round)\b/gi,
   ],
   [
     MONEY_TOPIC,

@@ -120,7 +120,7 @@ describe.each(ADVISORS)('%s', (provider) => {
       await requestFailingAdvice(provider);
     }
 
-    // The SDK warns that an unknown model does not support the reasoning setting.
+    // An unknown model id makes the Anthropic provider warn about an unsupported feature.
     await createModelClient(getServer().settings).screenQuestion(INPUT_WITH_OPTIONS, {
       ...buildCall(provider),
       modelId: 'unknown-model',
