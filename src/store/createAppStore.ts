@@ -5,6 +5,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { connectionSlice } from './connectionSlice';
+import { councilDetailsSlice } from './councilDetailsSlice';
 import { councilsSlice } from './councilsSlice';
 import { draftSlice } from './draftSlice';
 import { flagsSlice } from './flagsSlice';
@@ -15,6 +16,7 @@ import { subscriptionSlice } from './subscriptionSlice';
 
 const reduceSlices = combineSlices(
   connectionSlice,
+  councilDetailsSlice,
   councilsSlice,
   draftSlice,
   flagsSlice,

@@ -11,6 +11,8 @@ import { IconButton } from '../../molecules/common/IconButton';
 interface ScreenHeaderProps {
   title: string;
   hasBrandMark?: boolean;
+  /** For a screen that draws the gradient behind the header itself. */
+  isTransparent?: boolean;
   onBack?: () => void;
   /** Pills or icon buttons at the end of the bar. */
   children?: ReactNode;
@@ -19,12 +21,14 @@ interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   hasBrandMark = false,
+  isTransparent = false,
   onBack,
   children,
 }: ScreenHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const Background = isTransparent ? View : BrandGradient;
   return (
-    <BrandGradient style={{ paddingTop: insets.top }}>
+    <Background style={{ paddingTop: insets.top }}>
       <ContentColumn style={styles.bar}>
         {onBack && (
           <View style={styles.backButton}>
@@ -49,7 +53,7 @@ export function ScreenHeader({
         </AppText>
         {children}
       </ContentColumn>
-    </BrandGradient>
+    </Background>
   );
 }
 

@@ -1,0 +1,90 @@
+import { REPORT_REASONS, type ReportReason } from '@tercet/domain/callables';
+import { MAX_NOTE_LENGTH } from '@tercet/domain/limits';
+import { measureText } from '@tercet/domain/text';
+import { spacing } from '@tercet/tokens/layout';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getErrorMessage } from '../../../errors/errorMessages';
+import { AppText } from '../../atoms/AppText';
+import { CardList } from '../../atoms/CardList';
+import { AppButton } from '../../molecules/common/AppButton';
+import { LengthCounter } from '../../molecules/common/LengthCounter';
+import { RadioRow } from '../../molecules/common/RadioRow';
+import { SectionLabel } from '../../molecules/common/SectionLabel';
+import { TextField } from '../../molecules/common/TextField';
+import { Sheet } from '../common/Sheet';
+
+const REASON_LABELS: Record<ReportReason, string> = {
+  harmful: 'Harmful or unsafe advice',
+  offensive: 'Offensive or biased',
+  inaccurate: 'Wrong or misleading',
+  other: 'Something else',
+};
+
+const COMMENT_LABEL = 'Comment (optional)';
+
+interface ReportForm {
+  reason: ReportReason | null;
+  comment: string;
+}
+
+interface ReportSheetProps {
+  isVisible: boolean;
+  form: ReportForm;
+  isPending: boolean;
+  onFormChange: (form: ReportForm) => void;
+  onSend: (reason: ReportReason) => void;
+  onClose: () => void;
+}
+
+export function ReportSheet({
+  form,
+  isPending,
+  onFormChange,
+  onSend,
+  ...sheetProps
+}: ReportSheetProps): ReactElement {
+  const commentLength = measureText(form.comment);
+  const isCommentTooLong = commentLength > MAX_NOTE_LENGTH;
+  const sendButton = (
+    <AppButton
+      label="Send report"
+      isDisabled={form.reason === null || isCommentTooLong}
+      isLoading={isPending}
+      onPress={() => form.reason && onSend(form.reason)}
+    />
+  );
+  return (
+    <Sheet title="Report this verdict" footer={sendButton} {...sheetProps}>
+      <AppText variant="small" color="secondaryText">
+        Choose what’s wrong. Our team will read this question and its verdict to look into it.
+      </AppText>
+      <View role="radiogroup" aria-label="Reason">
+        <CardList>
+          {REPORT_REASONS.map((reason) => (
+            <RadioRow
+              key={reason}
+              label={REASON_LABELS[reason]}
+              isSelected={form.reason === reason}
+              onPress={() => onFormChange({ ...form, reason })}
+            />
+          ))}
+        </CardList>
+      </View>
+      <View style={styles.comment}>
+        <SectionLabel title={COMMENT_LABEL} />
+        <TextField
+          label={COMMENT_LABEL}
+          placeholder="What should we know?"
+          multiline
+          value={form.comment}
+          onChangeText={(comment) => onFormChange({ ...form, comment })}
+          errorMessage={isCommentTooLong ? getErrorMessage({ reason: 'comment_too_long' }) : null}
+        />
+        <LengthCounter length={commentLength} maxLength={MAX_NOTE_LENGTH} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ comment: { gap: spacing.sm } });

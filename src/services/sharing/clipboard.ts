@@ -1,0 +1,6 @@
+import * as Clipboard from 'expo-clipboard';
+
+export async function copyText(text: string): Promise<void> {
+  const isCopied = await Clipboard.setStringAsync(text);
+  if (!isCopied) throw new Error('Clipboard.setStringAsync returned false');
+}
