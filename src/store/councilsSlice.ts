@@ -8,9 +8,9 @@ import {
   type CouncilRange,
 } from '../services/history/councilRange';
 
-export type PagingStatus = 'idle' | 'loading' | 'error';
+type PagingStatus = 'idle' | 'loading' | 'error';
 
-interface CouncilsState {
+export interface CouncilsState {
   /** The newest councils without a gap, newest first, so the last one is the paging cursor. */
   councils: Council[];
   /** Councils that a screen loaded on its own and that are older than the end of `councils`. */

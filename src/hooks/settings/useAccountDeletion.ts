@@ -1,0 +1,29 @@
+import { DELETE_CONFIRMATION } from '@tercet/domain/callables';
+import { signOutUser } from '../../services/auth/authentication';
+import { callFunction } from '../../services/firebase/callFunction';
+import { selectUserId } from '../../store/sessionSlice';
+import { useAppStore } from '../common/storeHooks';
+import { useServices } from '../common/useServices';
+import { useUserId } from '../session/useUserId';
+import { useConfirmedAction, type ConfirmedAction } from './useConfirmedAction';
+
+export function useAccountDeletion(): ConfirmedAction {
+  const { firebase } = useServices();
+  const store = useAppStore();
+  const userId = useUserId();
+
+  function isSignedIn(): boolean {
+    return selectUserId(store.getState()) === userId;
+  }
+
+  // The user listener signs out as soon as the account is gone, which can be long before the
+  // function has removed every record and answered. The server finishes without the app.
+  return useConfirmedAction(async () => {
+    try {
+      await callFunction(firebase, 'deleteAccount', { confirmation: DELETE_CONFIRMATION });
+    } catch (error) {
+      if (isSignedIn()) throw error;
+    }
+    if (isSignedIn()) await signOutUser(firebase);
+  }, 'Your account was deleted.');
+}
