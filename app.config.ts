@@ -2,15 +2,20 @@
 import 'tsx/cjs';
 import { SHARE_PATH_PREFIX } from '@tercet/domain/appLinks';
 import type { ExpoConfig } from 'expo/config';
+import { createRunOncePlugin } from 'expo/config-plugins';
 import { readAppSettings } from './config/appSettings';
 import { createBaseAppConfig } from './config/baseAppConfig';
+
+// Prebuild applies expo-dev-client's plugin whenever that package resolves, and npm hoists it from
+// the dev workspace. Marking the plugin as run keeps its URL scheme and network permission out.
+const withoutDevClient = createRunOncePlugin((config) => config, 'expo-dev-client');
 
 export default function createAppConfig(): ExpoConfig {
   const { buildNumber, ...settings } = readAppSettings(process.env);
   const baseConfig = createBaseAppConfig('assets');
   const shareUrl = new URL(`${settings.publicBaseUrl}${SHARE_PATH_PREFIX}`);
 
-  return {
+  return withoutDevClient({
     ...baseConfig,
     platforms: ['ios', 'android'],
     ios: {
@@ -40,5 +45,5 @@ export default function createAppConfig(): ExpoConfig {
       ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
     ],
     extra: { settings },
-  };
+  });
 }

@@ -1,9 +1,9 @@
 import { buildSync } from 'esbuild';
-import { getFunctionsBuildOptions } from './bundleFunctions';
+import { getFunctionsBuildOptions, PRODUCTION_ENTRY_POINT } from './bundleFunctions';
 
 buildSync({
   ...getFunctionsBuildOptions({
-    entryPoint: 'functions/src/index.ts',
+    entryPoint: PRODUCTION_ENTRY_POINT,
     outputDirectory: 'functions/lib',
   }),
   logLevel: 'info',

@@ -8,6 +8,8 @@ interface FunctionsBuildPaths {
   outputDirectory: string;
 }
 
+export const PRODUCTION_ENTRY_POINT = 'functions/src/index.ts';
+
 const STATIC_FILE_NAMES = ['link-preview', 'favicon'];
 
 /**
