@@ -12,4 +12,5 @@ export const browserShareSheet: ShareSheet = {
   shareFile: ({ uri }) => downloadFile(uri, 'tercet-verdict'),
   shareJson: (fileName, json) =>
     downloadFile(URL.createObjectURL(new Blob([json], { type: 'application/json' })), fileName),
+  removeSharedJson: () => undefined,
 };

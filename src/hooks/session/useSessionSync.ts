@@ -10,7 +10,7 @@ import { useServices } from '../common/useServices';
 
 /** Follows sign-in and the connection for the life of the app, and returns the signed-in user's id. */
 export function useSessionSync(): string | null {
-  const { firebase } = useServices();
+  const { firebase, shareSheet } = useServices();
   const dispatch = useAppDispatch();
   const userId = useAppSelector(selectUserId);
 
@@ -22,6 +22,9 @@ export function useSessionSync(): string | null {
   useEffect(() => {
     removeOtherUsersValues(userId).catch(showErrorToast);
   }, [userId]);
+  useEffect(() => {
+    if (userId === null) shareSheet.removeSharedJson();
+  }, [shareSheet, userId]);
 
   return userId;
 }

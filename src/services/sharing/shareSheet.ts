@@ -12,4 +12,6 @@ export interface ShareSheet {
   shareFile: (file: SharedFile) => Promise<void>;
   /** Writes `json` to a temporary file named `fileName`, and shares that. */
   shareJson: (fileName: string, json: string) => Promise<void>;
+  /** Deletes the temporary files that `shareJson` wrote. */
+  removeSharedJson: () => void;
 }

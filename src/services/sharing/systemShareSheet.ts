@@ -1,7 +1,11 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import type { SharedFile, ShareSheet } from './shareSheet';
+
+function getJsonDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared-json');
+}
 
 function shareFile({ uri, mimeType, uti }: SharedFile): Promise<void> {
   return Sharing.shareAsync(uri, { mimeType, UTI: uti });
@@ -15,9 +19,13 @@ export const systemShareSheet: ShareSheet = {
   shareFile,
   // The file stays in the private cache directory: on Android the receiving app may read it after the sheet closes.
   shareJson: (fileName, json) => {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
+    const file = new File(getJsonDirectory(), fileName);
+    file.create({ overwrite: true, intermediates: true });
     file.write(json);
     return shareFile({ uri: file.uri, mimeType: 'application/json', uti: 'public.json' });
+  },
+  removeSharedJson: () => {
+    const directory = getJsonDirectory();
+    if (directory.exists) directory.delete();
   },
 };

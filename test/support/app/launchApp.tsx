@@ -82,6 +82,7 @@ export async function launchApp({ store = new FakeStore(), ...options }: LaunchO
     shareLink: jest.fn().mockResolvedValue(undefined),
     shareFile: jest.fn().mockResolvedValue(undefined),
     shareJson: jest.fn().mockResolvedValue(undefined),
+    removeSharedJson: jest.fn(),
   };
   let current = await startApp({ store, shareSheet }, options);
 
