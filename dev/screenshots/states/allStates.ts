@@ -1,5 +1,8 @@
 import type { ScreenState } from '../screenState';
 import { HISTORY_STATES } from './historyStates';
+import { COUNCIL_STATES } from './councilStates';
+import { SHARED_STATES } from './sharedStates';
+import { VERDICT_STATES } from './verdictStates';
 import { HOME_STATES } from './homeStates';
 import { SETTINGS_STATES } from './settingsStates';
 import { SIGN_IN_STATES } from './signInStates';
@@ -7,6 +10,9 @@ import { SIGN_IN_STATES } from './signInStates';
 export const ALL_STATES: ScreenState[] = [
   ...SIGN_IN_STATES,
   ...HOME_STATES,
+  ...COUNCIL_STATES,
+  ...VERDICT_STATES,
+  ...SHARED_STATES,
   ...HISTORY_STATES,
   ...SETTINGS_STATES,
 ];

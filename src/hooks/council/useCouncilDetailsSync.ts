@@ -20,6 +20,9 @@ interface CouncilDetailsSync {
   retry: () => void;
 }
 
+// The cache only saves a wait, so the screen works from the server when storage fails.
+function ignoreCacheError(): void {}
+
 /** Puts a council in the store from the device cache and from the server, and keeps the cache current. */
 export function useCouncilDetailsSync(councilId: string): CouncilDetailsSync {
   const { firebase } = useServices();
@@ -33,12 +36,14 @@ export function useCouncilDetailsSync(councilId: string): CouncilDetailsSync {
     let lastCouncil: Council | null = null;
     let isStopped = false;
 
-    void readCachedDetails(userId, councilId).then((cachedDetails) => {
-      if (isStopped) return;
-      const hasVerdict = selectCouncilDetails(store.getState(), councilId)?.verdict;
-      if (cachedDetails && !hasVerdict) store.dispatch(detailsReceived(cachedDetails));
-      setIsCacheRead(true);
-    });
+    void readCachedDetails(userId, councilId)
+      .catch(ignoreCacheError)
+      .then((cachedDetails) => {
+        if (isStopped) return;
+        const hasVerdict = selectCouncilDetails(store.getState(), councilId)?.verdict;
+        if (cachedDetails && !hasVerdict) store.dispatch(detailsReceived(cachedDetails));
+        setIsCacheRead(true);
+      });
 
     const unsubscribe = watchCouncilDetails(firebase, councilId, {
       onDetails: (details) => {
@@ -46,14 +51,14 @@ export function useCouncilDetailsSync(councilId: string): CouncilDetailsSync {
         if (details.council !== lastCouncil) store.dispatch(councilReceived(details.council));
         lastCouncil = details.council;
         if (details.verdict && isVerdictStatus(lastCouncil.status)) {
-          void cacheDetails(userId, details);
+          cacheDetails(userId, details).catch(ignoreCacheError);
         }
       },
       onDeleted: () => {
         stopSync();
         setFailure({ reason: 'deleted', lastCouncil });
         store.dispatch(councilRemoved(councilId));
-        void removeCachedDetails(userId, councilId);
+        removeCachedDetails(userId, councilId).catch(ignoreCacheError);
       },
       onError: () => setFailure({ reason: 'error' }),
     });
