@@ -2,13 +2,13 @@
 import 'tsx/cjs';
 import { SHARE_PATH_PREFIX } from '@tercet/domain/appLinks';
 import type { ExpoConfig } from 'expo/config';
-import { createRunOncePlugin } from 'expo/config-plugins';
+import { createRunOncePlugin, type ConfigPlugin } from 'expo/config-plugins';
 import { readAppSettings } from './config/appSettings';
 import { createBaseAppConfig } from './config/baseAppConfig';
 
 // Prebuild applies expo-dev-client's plugin whenever that package resolves, and npm hoists it from
 // the dev workspace. Marking the plugin as run keeps its URL scheme and network permission out.
-const withoutDevClient = createRunOncePlugin((config) => config, 'expo-dev-client');
+const withoutDevClient: ConfigPlugin = createRunOncePlugin((config) => config, 'expo-dev-client');
 
 export default function createAppConfig(): ExpoConfig {
   const { buildNumber, ...settings } = readAppSettings(process.env);
