@@ -17,6 +17,8 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-haptics');
+// The app loads its fonts before the first screen, so icons never wait for theirs.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
 // Jest has no layout engine, so FlashList is told that the list is as large as a phone.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
