@@ -21,6 +21,8 @@ const configSchema = z.object({
 const { version, extra } = configSchema.parse(Constants.expoConfig);
 const isBrowser = Platform.OS === 'web';
 const fakeStore = new FakeStore();
+// Lets the debugger console and the screenshot states call `fakeStore.setState`.
+Object.assign(globalThis, { fakeStore });
 
 const App = createApp({
   settings: createDevAppSettings(extra.host, version),
