@@ -1,3 +1,4 @@
+import { getCountFromServer, query } from 'firebase/firestore';
 import { buildCouncil } from '../support/councilFixtures';
 import { writeCouncils } from '../support/writeCouncils';
 import {
@@ -28,6 +29,7 @@ describe.each<[string, Read]>([
     'a page of councils',
     (client) => queryOwn(client, 'councils').orderBy('createdAt', 'desc').limit(20).get(),
   ],
+  ['the number of councils', (client) => getCountFromServer(query(queryOwn(client, 'councils')))],
   [
     'the councils due for review',
     (client) =>

@@ -49,6 +49,15 @@ describe('aiConsentAt', () => {
     expect(await updateOwnUser({ aiConsentAt })).toBe('denied');
   });
 
+  it('can be set to the server time inside a transaction', async () => {
+    const client = environment.clients.owner;
+    const request = client.runTransaction(async (transaction) => {
+      transaction.update(client.doc(`users/${OWNER_ID}`), { aiConsentAt: serverTimestamp() });
+    });
+
+    expect(await getAccess(request)).toBe('allowed');
+  });
+
   it('cannot be deleted', async () => {
     expect(await updateOwnUser({ aiConsentAt: deleteField() })).toBe('denied');
   });
