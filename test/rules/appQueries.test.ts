@@ -1,4 +1,4 @@
-import { getCountFromServer, query } from 'firebase/firestore';
+import { collection, getCountFromServer, query, where } from 'firebase/firestore';
 import { buildCouncil } from '../support/councilFixtures';
 import { writeCouncils } from '../support/writeCouncils';
 import {
@@ -29,7 +29,11 @@ describe.each<[string, Read]>([
     'a page of councils',
     (client) => queryOwn(client, 'councils').orderBy('createdAt', 'desc').limit(20).get(),
   ],
-  ['the number of councils', (client) => getCountFromServer(query(queryOwn(client, 'councils')))],
+  [
+    'the number of councils',
+    (client) =>
+      getCountFromServer(query(collection(client, 'councils'), where('userId', '==', OWNER_ID))),
+  ],
   [
     'the councils due for review',
     (client) =>
