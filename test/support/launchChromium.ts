@@ -14,12 +14,13 @@ const OFFLINE_ARGUMENTS = [
 ];
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const { CHROMIUM_PATH } = process.env;
+  const searchPath: string = process.env.PATH ?? '';
   const candidatePaths = CHROMIUM_PATH
     ? [CHROMIUM_PATH]
-    : PATH.split(path.delimiter).flatMap((directory) =>
-        EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
-      );
+    : searchPath
+        .split(path.delimiter)
+        .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
   const executablePath = candidatePaths.find((candidatePath) => existsSync(candidatePath));
   if (executablePath) return executablePath;
   throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH to its executable.');
