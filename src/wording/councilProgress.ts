@@ -39,7 +39,7 @@ export function describeTopScore({ recommendation, optionVotes }: AdvisorRun): s
 /** Partial Markdown as one line of plain text. A marker can be unclosed, so no parser applies. */
 export function formatLiveText(markdown: string): string {
   return markdown
-    .replace(/^\s*(#+|>|[-+*])\s/gm, ' ')
+    .replace(/^\s*(#+|>|[-+*]|\d+\.)\s/gm, ' ')
     .replace(/[*`]/g, '')
     .replace(/\s+/g, ' ')
     .trim();

@@ -16,7 +16,6 @@ import { Card } from '../../atoms/Card';
 import { ConsensusRing } from '../../atoms/ConsensusRing';
 import { FadeInView } from '../../atoms/FadeInView';
 import { IconBadge } from '../../atoms/IconBadge';
-import { Notice } from '../common/Notice';
 import { ProgressRow } from './ProgressRow';
 import { StatusLabel } from './StatusLabel';
 
@@ -32,7 +31,7 @@ function EarlyTally({ tally }: { tally: VerdictSummary }): ReactElement {
     <FadeInView>
       {partialNotice && (
         <View style={styles.notice}>
-          <Notice icon="time-outline" message={partialNotice} />
+          <StatusLabel icon="time-outline" color="warning" label={partialNotice} />
         </View>
       )}
       <ProgressRow
@@ -83,5 +82,5 @@ export function SynthesisCard({ council }: { council: Council | null }): ReactEl
 const useStyles = createThemedStyles((colors) => ({
   card: { padding: 0 },
   activeCard: { borderColor: colors.primary },
-  notice: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  notice: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, marginBottom: -spacing.xs },
 }));
