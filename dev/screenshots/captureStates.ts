@@ -18,6 +18,7 @@ const THIRD_PARTY_MESSAGES = [
   /^Failed to load resource/,
   /@firebase\/firestore.*(Could not reach|WebChannelConnection)/s,
   /^\[Reanimated\] Reduced motion setting is enabled/,
+  /^Invalid DOM property.*transform-origin/,
   /^props\.pointerEvents is deprecated/,
   /^Animated: `useNativeDriver` is not supported/,
   /Disconnected from Metro|^WebSocket connection to/,
@@ -41,6 +42,8 @@ async function captureState(
     if (['error', 'warning'].includes(message.type())) messages.push(message.text());
   });
   page.on('pageerror', (error) => messages.push(error.message));
+  // Without Metro's sockets, an edit cannot reload the page in the middle of a state.
+  await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: set.insets });
 
