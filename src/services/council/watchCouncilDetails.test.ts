@@ -4,58 +4,80 @@ import type { FirebaseClient } from '../firebase/firebaseClient';
 import { watchCouncilDetails } from './watchCouncilDetails';
 
 jest.mock('firebase/firestore', () => ({
-  doc: (_firestore: unknown, path: string) => path,
+  doc: () => 'council',
+  collection: (_councilRef: unknown, name: string) => name,
   onSnapshot: jest.fn(),
 }));
 
 const DETAILS = buildCouncilDetails();
-const COUNCIL_PATH = `councils/${DETAILS.council.id}`;
-const DOCUMENTS = {
-  '': DETAILS.council,
-  '/instinct/current': DETAILS.instinct,
-  '/verdict/current': DETAILS.verdict,
-  ...Object.fromEntries(DETAILS.runs.map((run) => [`/runs/${run.advisor}`, run])),
-};
 
 function startWatching({ isSignedIn = true } = {}) {
   const listeners = new Map();
-  (onSnapshot as jest.Mock).mockImplementation((path, _options, next, error) => {
-    listeners.set(path, { next, error });
+  (onSnapshot as jest.Mock).mockImplementation((name, _options, next, error) => {
+    listeners.set(name, { next, error });
   });
   const observer = { onDetails: jest.fn(), onDeleted: jest.fn(), onError: jest.fn() };
   const firebase = { auth: { currentUser: isSignedIn ? {} : null } } as FirebaseClient;
   watchCouncilDetails(firebase, DETAILS.council.id, observer);
 
-  function sendSnapshot(subpath: string, data: unknown, fromCache = false) {
-    listeners.get(COUNCIL_PATH + subpath).next({ data: () => data, metadata: { fromCache } });
+  function sendCouncil(data: unknown, { fromCache = false } = {}) {
+    const exists = () => data !== undefined;
+    listeners.get('council').next({ exists, data: () => data, metadata: { fromCache } });
   }
-  return {
-    observer,
-    sendSnapshot,
-    sendAllSnapshots: () =>
-      Object.entries(DOCUMENTS).forEach(([subpath, data]) => sendSnapshot(subpath, data)),
-    sendError: (code: string) => listeners.get(COUNCIL_PATH).error({ code }),
-  };
+
+  function sendChanges(
+    name: string,
+    documents: object,
+    { fromCache = false, type = 'added' } = {},
+  ) {
+    const changes = Object.entries(documents).map(([id, data]) => ({
+      type,
+      doc: { id, data: () => data },
+    }));
+    listeners.get(name).next({ docChanges: () => changes, metadata: { fromCache } });
+  }
+
+  function sendAllParts() {
+    sendCouncil(DETAILS.council);
+    sendChanges('runs', Object.fromEntries(DETAILS.runs.map((run) => [run.advisor, run])));
+    sendChanges('instinct', { current: DETAILS.instinct });
+    sendChanges('verdict', { current: DETAILS.verdict });
+  }
+
+  const sendError = (code: string) => listeners.get('council').error({ code });
+  return { observer, sendCouncil, sendChanges, sendAllParts, sendError };
 }
 
-it('reports once, after the server has answered for every document', () => {
-  const { observer, sendAllSnapshots } = startWatching();
+it('reports once, after the server has answered for every part', () => {
+  const { observer, sendAllParts } = startWatching();
 
-  sendAllSnapshots();
+  sendAllParts();
 
   expect(observer.onDetails.mock.calls).toEqual([[DETAILS]]);
 });
 
 it('keeps the identity of the documents that did not change', () => {
-  const { observer, sendAllSnapshots, sendSnapshot } = startWatching();
-  sendAllSnapshots();
+  const { observer, sendAllParts, sendChanges } = startWatching();
+  sendAllParts();
 
-  sendSnapshot('/runs/claude', { ...DETAILS.runs[1], reasoning: 'New text' });
+  sendChanges('runs', { claude: { ...DETAILS.runs[1], reasoning: 'New text' } });
 
   const [[before], [after]] = observer.onDetails.mock.calls;
   expect(after.runs[1].reasoning).toBe('New text');
   expect(after.runs[0]).toBe(before.runs[0]);
   expect(after.council).toBe(before.council);
+});
+
+it('reports a change from the cache only after the server confirms it', () => {
+  const { observer, sendAllParts, sendChanges } = startWatching();
+  sendAllParts();
+  observer.onDetails.mockClear();
+
+  sendChanges('instinct', { current: DETAILS.instinct }, { type: 'removed', fromCache: true });
+  expect(observer.onDetails).not.toHaveBeenCalled();
+  sendChanges('instinct', {});
+
+  expect(observer.onDetails).toHaveBeenCalledWith({ ...DETAILS, instinct: null });
 });
 
 it.each([
@@ -64,10 +86,9 @@ it.each([
 ])(
   'reports $expectedCount deletions for a missing council with fromCache $fromCache',
   ({ fromCache, expectedCount }) => {
-    const { observer, sendAllSnapshots, sendSnapshot } = startWatching();
-    sendAllSnapshots();
+    const { observer, sendCouncil } = startWatching();
 
-    sendSnapshot('', undefined, fromCache);
+    sendCouncil(undefined, { fromCache });
 
     expect(observer.onDeleted).toHaveBeenCalledTimes(expectedCount);
   },
@@ -90,9 +111,9 @@ it('does not report permission-denied as a deletion after sign-out', () => {
 });
 
 it('reports a document that does not match its schema as an error', () => {
-  const { observer, sendSnapshot } = startWatching();
+  const { observer, sendChanges } = startWatching();
 
-  sendSnapshot('/verdict/current', { recommendation: 7 });
+  sendChanges('verdict', { current: { recommendation: 7 } });
 
   expect(observer.onError).toHaveBeenCalled();
 });

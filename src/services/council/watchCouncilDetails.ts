@@ -1,17 +1,17 @@
-import { advisorRunSchema, type AdvisorRun } from '@tercet/domain/advisorRun';
-import { ADVISORS, type Advisor } from '@tercet/domain/advisors';
-import { councilSchema, type Council, type CouncilDetails } from '@tercet/domain/council';
-import { instinctSchema, type Instinct } from '@tercet/domain/instinct';
-import { verdictSchema, type Verdict } from '@tercet/domain/verdict';
-import { doc, onSnapshot, type FirestoreError, type Unsubscribe } from 'firebase/firestore';
+import { advisorRunSchema } from '@tercet/domain/advisorRun';
+import { ADVISORS } from '@tercet/domain/advisors';
+import { councilSchema, type CouncilDetails } from '@tercet/domain/council';
+import { instinctSchema } from '@tercet/domain/instinct';
+import { verdictSchema } from '@tercet/domain/verdict';
+import {
+  collection,
+  doc,
+  onSnapshot,
+  type FirestoreError,
+  type Unsubscribe,
+} from 'firebase/firestore';
 import type * as z from 'zod';
 import type { FirebaseClient } from '../firebase/firebaseClient';
-
-interface CouncilDocuments extends Record<Advisor, AdvisorRun> {
-  council: Council;
-  instinct: Instinct;
-  verdict: Verdict;
-}
 
 export interface CouncilObserver {
   onDetails: (details: CouncilDetails) => void;
@@ -19,24 +19,27 @@ export interface CouncilObserver {
   onError: (error: unknown) => void;
 }
 
+// Without this, no snapshot arrives when the server confirms what the cache already had.
+const LISTEN_OPTIONS = { includeMetadataChanges: true };
+
 /**
- * Reports a council once the server has answered for all its documents, and then on every change.
- * Unchanged documents keep their object identity. Snapshots with `fromCache: true` are ignored.
+ * Reports a council once the server has answered for all its parts, and then on every change.
+ * Unchanged documents keep their object identity. Snapshots with `fromCache: true` report nothing.
  */
 export function watchCouncilDetails(
   { auth, firestore }: FirebaseClient,
   councilId: string,
   observer: CouncilObserver,
 ): Unsubscribe {
-  // A key is absent until the server answers, and null when the document does not exist.
-  const documents: { [Name in keyof CouncilDocuments]?: CouncilDocuments[Name] | null } = {};
+  const councilRef = doc(firestore, 'councils', councilId);
+  let details: Partial<CouncilDetails> = {};
 
-  function reportDetails(): void {
-    if (Object.keys(documents).length < unsubscribes.length) return;
-    const { council, instinct = null, verdict = null } = documents;
-    const runs = ADVISORS.flatMap((advisor) => documents[advisor] ?? []);
-    if (council) observer.onDetails({ council, runs, instinct, verdict });
-    else observer.onDeleted();
+  function reportChange(change: Partial<CouncilDetails>): void {
+    details = { ...details, ...change };
+    const { council, runs, instinct, verdict } = details;
+    if (council && runs && instinct !== undefined && verdict !== undefined) {
+      observer.onDetails({ council, runs, instinct, verdict });
+    }
   }
 
   function reportError(error: FirestoreError): void {
@@ -45,33 +48,52 @@ export function watchCouncilDetails(
     else observer.onError(error);
   }
 
-  function watchDocument<Name extends keyof CouncilDocuments>(
-    name: Name,
-    path: string,
-    schema: z.ZodType<CouncilDocuments[Name]>,
+  // Also used for a subcollection of one document: on the emulator, a document listener can miss a
+  // creation that coincides with its start.
+  function watchSubcollection<Value>(
+    name: string,
+    schema: z.ZodType<Value>,
+    toChange: (valuesById: Map<string, Value>) => Partial<CouncilDetails>,
   ): Unsubscribe {
+    const valuesById = new Map<string, Value>();
     return onSnapshot(
-      doc(firestore, path),
-      { includeMetadataChanges: true },
+      collection(councilRef, name),
+      LISTEN_OPTIONS,
       (snapshot) => {
-        if (snapshot.metadata.fromCache) return;
-        const result = schema.nullable().safeParse(snapshot.data() ?? null);
-        if (!result.success) return observer.onError(result.error);
-        documents[name] = result.data;
-        reportDetails();
+        for (const change of snapshot.docChanges()) {
+          const result = schema.safeParse(change.doc.data());
+          if (!result.success) return observer.onError(result.error);
+          if (change.type === 'removed') valuesById.delete(change.doc.id);
+          else valuesById.set(change.doc.id, result.data);
+        }
+        if (!snapshot.metadata.fromCache) reportChange(toChange(valuesById));
       },
       reportError,
     );
   }
 
-  const councilPath = `councils/${councilId}`;
   const unsubscribes = [
-    watchDocument('council', councilPath, councilSchema),
-    watchDocument('instinct', `${councilPath}/instinct/current`, instinctSchema),
-    watchDocument('verdict', `${councilPath}/verdict/current`, verdictSchema),
-    ...ADVISORS.map((advisor) =>
-      watchDocument(advisor, `${councilPath}/runs/${advisor}`, advisorRunSchema),
+    onSnapshot(
+      councilRef,
+      LISTEN_OPTIONS,
+      (snapshot) => {
+        if (snapshot.metadata.fromCache) return;
+        if (!snapshot.exists()) return observer.onDeleted();
+        const result = councilSchema.safeParse(snapshot.data());
+        if (result.success) reportChange({ council: result.data });
+        else observer.onError(result.error);
+      },
+      reportError,
     ),
+    watchSubcollection('runs', advisorRunSchema, (runs) => ({
+      runs: ADVISORS.flatMap((advisor) => runs.get(advisor) ?? []),
+    })),
+    watchSubcollection('instinct', instinctSchema, (instincts) => ({
+      instinct: instincts.get('current') ?? null,
+    })),
+    watchSubcollection('verdict', verdictSchema, (verdicts) => ({
+      verdict: verdicts.get('current') ?? null,
+    })),
   ];
   return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
 }
