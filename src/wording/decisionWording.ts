@@ -1,9 +1,5 @@
 import type { DecisionFormIssue, ReviewSchedule } from '@tercet/domain/decisionForms';
-import {
-  isReviewDue,
-  type DecisionRecord,
-  type OutcomeRating,
-} from '@tercet/domain/decisionRecord';
+import type { OutcomeRating } from '@tercet/domain/decisionRecord';
 import { MAX_NOTE_LENGTH, MAX_OPTION_LENGTH } from '@tercet/domain/limits';
 import { formatShortDate } from './dates';
 
@@ -28,20 +24,11 @@ interface ScheduleChoice {
 /** A saved review date comes first, so that an edit can leave it as it is. */
 export function listReviewSchedules(reviewAt: number | null, nowMs: number): ScheduleChoice[] {
   const choices: ScheduleChoice[] = [
-    { schedule: 'week', label: 'In a week' },
-    { schedule: 'month', label: 'In a month' },
-    { schedule: 'quarter', label: 'In three months' },
-    { schedule: 'never', label: 'Don’t ask' },
+    { schedule: 'week', label: 'A week' },
+    { schedule: 'month', label: 'A month' },
+    { schedule: 'quarter', label: '3 months' },
+    { schedule: 'never', label: 'Never' },
   ];
   if (reviewAt === null) return choices;
-  return [{ schedule: 'unchanged', label: `On ${formatShortDate(reviewAt, nowMs)}` }, ...choices];
-}
-
-/** "Decided Jan 10 · look back Feb 10" */
-export function describeDecisionDates(record: DecisionRecord, nowMs: number): string {
-  const decided = `Decided ${formatShortDate(record.decidedAt, nowMs)}`;
-  if (record.reviewAt === null || record.outcomeRating !== null || isReviewDue(record, nowMs)) {
-    return decided;
-  }
-  return `${decided} · look back ${formatShortDate(record.reviewAt, nowMs)}`;
+  return [{ schedule: 'unchanged', label: formatShortDate(reviewAt, nowMs) }, ...choices];
 }

@@ -1,6 +1,6 @@
 import type { Council } from '@tercet/domain/council';
 import { scheduleReview } from '@tercet/domain/decisionForms';
-import { isReviewDue } from '@tercet/domain/decisionRecord';
+import { isReviewDue, type DecisionRecord } from '@tercet/domain/decisionRecord';
 import { useEffect, useState } from 'react';
 import { showToast } from '../../errors/toasts';
 import { watchNextReview } from '../../services/decision/decisionRecords';
@@ -23,7 +23,16 @@ export function useDueReview(): DueReview {
 
   const record = nextCouncil?.decisionRecord ?? null;
   const council = isReviewDue(record, nowMs) ? nextCouncil : null;
-  const writeRecord = useDecisionWriter(council);
+  const writeDecision = useDecisionWriter(council);
+
+  async function writeRecord(decisionRecord: DecisionRecord | null): Promise<void> {
+    await writeDecision(decisionRecord);
+    // The listener reports the write later, and the card should go together with its sheet.
+    setNextCouncil((current) =>
+      current && current.id === council?.id ? { ...current, decisionRecord } : current,
+    );
+  }
+
   const reviewControls = useReviewForm(council, writeRecord);
   const postponement = useServerAction(async () => {
     await writeRecord(record && scheduleReview(record, 'week', Date.now()));

@@ -6,7 +6,7 @@ import {
 import { spacing } from '@tercet/tokens/layout';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describeDecisionDates } from '../../../wording/decisionWording';
+import { formatShortDate } from '../../../wording/dates';
 import { AppText } from '../../atoms/AppText';
 import { CardList } from '../../atoms/CardList';
 import { IconButton } from '../../molecules/common/IconButton';
@@ -26,12 +26,21 @@ interface DecisionRecordCardProps extends OutcomeRowProps {
 }
 
 function OutcomeRow({ record, nowMs, onReview }: OutcomeRowProps): ReactElement {
-  const { outcomeRating, outcomeNote } = record;
+  const { outcomeRating, outcomeNote, reviewAt } = record;
   if (outcomeRating !== null) {
     return <OutcomeSummary rating={outcomeRating} note={outcomeNote} onEdit={() => onReview()} />;
   }
   if (!isReviewDue(record, nowMs)) {
-    return <TextButton label="Review it now" icon="time-outline" onPress={() => onReview()} />;
+    return (
+      <View style={styles.reviewDate}>
+        <AppText variant="small" color="secondaryText">
+          {reviewAt === null
+            ? 'No date to look back'
+            : `Look back on ${formatShortDate(reviewAt, nowMs)}`}
+        </AppText>
+        <TextButton label="Review now" onPress={() => onReview()} />
+      </View>
+    );
   }
   return (
     <View style={styles.prompt}>
@@ -55,7 +64,7 @@ export function DecisionRecordCard({
         <View accessible style={styles.choiceText}>
           <AppText weight={600}>{record.chosenOption}</AppText>
           <AppText variant="small" color="secondaryText">
-            {describeDecisionDates(record, nowMs)}
+            {`Decided ${formatShortDate(record.decidedAt, nowMs)}`}
           </AppText>
         </View>
         <IconButton label="Edit decision" icon="create-outline" size={20} onPress={onEdit} />
@@ -74,5 +83,13 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   choiceText: { flex: 1 },
+  reviewDate: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
   prompt: { gap: 10, padding: spacing.lg, paddingTop: spacing.md },
 });

@@ -5,7 +5,7 @@ import type { DecisionControls } from '../../../types/decision';
 import { Card } from '../../atoms/Card';
 import { AppButton } from '../../molecules/common/AppButton';
 import { IconTextRow } from '../../molecules/common/IconTextRow';
-import { SectionLabel } from '../../molecules/common/SectionLabel';
+import { VerdictSection } from '../../molecules/verdict/VerdictSection';
 import { ConfirmSheet } from '../common/ConfirmSheet';
 import { DecisionRecordCard } from './DecisionRecordCard';
 import { DecisionSheet } from './DecisionSheet';
@@ -24,8 +24,7 @@ export function DecisionSection({ decision, choices }: DecisionSectionProps): Re
 
   return (
     <View>
-      <View style={styles.section}>
-        <SectionLabel title="Your decision" />
+      <VerdictSection title="Your decision">
         {record ? (
           <DecisionRecordCard
             record={record}
@@ -44,7 +43,7 @@ export function DecisionSection({ decision, choices }: DecisionSectionProps): Re
             <AppButton label="Record my decision" variant="secondary" onPress={openDecisionForm} />
           </Card>
         )}
-      </View>
+      </VerdictSection>
       <DecisionSheet form={decision.decisionForm} choices={choices} record={record} nowMs={nowMs} />
       <ReviewSheet form={decision.reviewForm} chosenOption={record?.chosenOption ?? ''} />
       <ConfirmSheet
@@ -58,7 +57,4 @@ export function DecisionSection({ decision, choices }: DecisionSectionProps): Re
   );
 }
 
-const styles = StyleSheet.create({
-  section: { gap: 10 },
-  invitation: { gap: spacing.md },
-});
+const styles = StyleSheet.create({ invitation: { gap: spacing.md } });

@@ -82,7 +82,7 @@ export function DecisionSheet({ form, choices, record, nowMs }: DecisionSheetPro
       )}
       {!isReviewed && (
         <View style={styles.schedule}>
-          <SectionLabel title="Ask me how it went" />
+          <SectionLabel title="When to look back" />
           <View style={styles.chips}>
             {listReviewSchedules(record?.reviewAt ?? null, nowMs).map(({ schedule, label }) => (
               <ChoiceChip
@@ -102,5 +102,5 @@ export function DecisionSheet({ form, choices, record, nowMs }: DecisionSheetPro
 const styles = StyleSheet.create({
   listButton: { alignSelf: 'flex-start' },
   schedule: { gap: spacing.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });
