@@ -1,10 +1,8 @@
-import { spacing } from '@tercet/tokens/layout';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import type { IconName } from '../../../theme/icons';
-import { AppText } from '../../atoms/AppText';
 import { Card } from '../../atoms/Card';
-import { IconBadge } from '../../atoms/IconBadge';
+import { IconTextRow } from '../common/IconTextRow';
 
 interface CheckoutNoticeProps {
   icon: IconName;
@@ -19,19 +17,8 @@ export function CheckoutNotice({ icon, title, message }: CheckoutNoticeProps): R
     [title, message],
   );
   return (
-    <Card accessible style={styles.card}>
-      <IconBadge icon={icon} tone="warning" size={40} />
-      <View style={styles.text}>
-        <AppText weight={600}>{title}</AppText>
-        <AppText variant="small" color="secondaryText">
-          {message}
-        </AppText>
-      </View>
+    <Card>
+      <IconTextRow icon={icon} tone="warning" title={title} description={message} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.md },
-  text: { flex: 1, gap: 2 },
-});
