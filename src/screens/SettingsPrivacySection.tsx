@@ -3,7 +3,6 @@ import { SettingsRow } from '../components/molecules/settings/SettingsRow';
 import { SettingsSection } from '../components/molecules/settings/SettingsSection';
 import { ConfirmSheet } from '../components/organisms/common/ConfirmSheet';
 import { ConsentSheet } from '../components/organisms/consent/ConsentSheet';
-import { useLegalPages } from '../hooks/common/useLegalPages';
 import { useDataExport } from '../hooks/export/useDataExport';
 import { useAiConsent } from '../hooks/settings/useAiConsent';
 import { useShareLinkRevocation } from '../hooks/settings/useShareLinkRevocation';
@@ -14,7 +13,6 @@ export function SettingsPrivacySection(): ReactElement {
   const { onConfirm: giveConsent, ...consentSheet } = grant.sheet;
   const revocation = useShareLinkRevocation();
   const { exportData, progress } = useDataExport();
-  const { openPrivacy, openTerms } = useLegalPages();
 
   return (
     <>
@@ -38,13 +36,6 @@ export function SettingsPrivacySection(): ReactElement {
           isBusy={progress !== null}
           onPress={exportData}
         />
-        <SettingsRow
-          label="Privacy Policy"
-          icon="shield-checkmark-outline"
-          isExternal
-          onPress={openPrivacy}
-        />
-        <SettingsRow label="Terms" icon="document-text-outline" isExternal onPress={openTerms} />
       </SettingsSection>
       <ConsentSheet onAllow={giveConsent} {...consentSheet} />
       <ConfirmSheet

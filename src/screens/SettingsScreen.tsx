@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { spacing } from '@tercet/tokens/layout';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { AppText } from '../components/atoms/AppText';
 import { CardList } from '../components/atoms/CardList';
 import { ContentColumn } from '../components/atoms/ContentColumn';
 import { ScreenContainer } from '../components/atoms/ScreenContainer';
 import { Banner } from '../components/molecules/common/Banner';
+import { SettingsFooter } from '../components/molecules/settings/SettingsFooter';
 import { SettingsRow } from '../components/molecules/settings/SettingsRow';
 import { SettingsSection } from '../components/molecules/settings/SettingsSection';
 import { ConfirmSheet } from '../components/organisms/common/ConfirmSheet';
@@ -16,6 +16,7 @@ import { AppearanceSheet } from '../components/organisms/settings/AppearanceShee
 import { DeleteAccountSheet } from '../components/organisms/settings/DeleteAccountSheet';
 import { useSubscription } from '../hooks/billing/useSubscription';
 import { useIsOffline } from '../hooks/common/useIsOffline';
+import { useLegalPages } from '../hooks/common/useLegalPages';
 import { useServices } from '../hooks/common/useServices';
 import { useAccountDeletion } from '../hooks/settings/useAccountDeletion';
 import { useAccountSummary } from '../hooks/settings/useAccountSummary';
@@ -31,6 +32,7 @@ export function SettingsScreen(): ReactElement {
   const isOffline = useIsOffline();
   const account = useAccountSummary();
   const { subscription, openManageSubscription, ...plan } = useSubscription();
+  const { openPrivacy, openTerms } = useLegalPages();
   const appearance = useAppearance();
   const signOut = useSignOut();
   const accountDeletion = useAccountDeletion();
@@ -86,9 +88,7 @@ export function SettingsScreen(): ReactElement {
               onPress={accountDeletion.requestConfirmation}
             />
           </SettingsSection>
-          <AppText variant="caption" color="secondaryText" align="center" style={styles.version}>
-            {`Tercet ${version}`}
-          </AppText>
+          <SettingsFooter version={version} onOpenPrivacy={openPrivacy} onOpenTerms={openTerms} />
         </ContentColumn>
       </ScrollView>
       <AppearanceSheet {...appearance.sheet} />
@@ -108,6 +108,5 @@ export function SettingsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 10, paddingVertical: spacing.lg },
-  version: { marginTop: spacing.xs },
+  content: { gap: 10, paddingTop: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -1,11 +1,10 @@
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
-import { backend } from '../../test/support/app/backend';
 import { setUpHistoryClient } from '../../test/support/history/setUpHistoryClient';
 import { loadAllCouncils, loadOlderCouncils } from './councilPaging';
 import { cachedCouncilsLoaded, selectCouncils, selectCouncilsState } from './councilsSlice';
 import { userIdChanged } from './sessionSlice';
 
-const { createClient } = setUpHistoryClient();
+const { backend, createClient } = setUpHistoryClient();
 
 async function createClientWithList(councilCount: number, listedCount: number) {
   const client = await createClient(councilCount);

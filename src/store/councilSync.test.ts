@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Council } from '@tercet/domain/council';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
-import { backend } from '../../test/support/app/backend';
 import { buildHistory, getCouncils } from '../../test/support/history/historyFixtures';
 import { readDeviceStorage } from '../../test/support/history/readDeviceStorage';
 import { setUpHistoryClient } from '../../test/support/history/setUpHistoryClient';
@@ -18,7 +17,7 @@ import { getUserKey, removeOtherUsersValues } from '../services/storage/deviceSt
 import { councilReceived, selectCouncilListStatus, selectCouncils } from './councilsSlice';
 import { userIdChanged } from './sessionSlice';
 
-const { createClient, startSync } = setUpHistoryClient();
+const { backend, createClient, startSync } = setUpHistoryClient();
 
 /** Waits until the cached list equals `expectedCouncils`. */
 async function expectCachedList(userId: string, expectedCouncils: Council[]) {

@@ -44,7 +44,7 @@ export const EMPTY_STATE_TEXTS: Record<Exclude<HistoryEmptyReason, 'loading'>, E
   noCouncils: {
     icon: 'brand-mark',
     tone: 'primary',
-    title: 'No councils yet. Ask your first question.',
+    title: 'No councils yet.\nAsk your first question.',
     message: 'Every verdict is kept here, to reread, search and look back on.',
   },
   noMatches: {

@@ -21,12 +21,7 @@ function buildHistory(userId: string, input: CouncilInput): CouncilDetails[] {
   }
 
   return [
-    buildSample(0, {
-      question: 'Is a master’s degree worth two years off work?',
-      status: 'running',
-      summary: null,
-      advisorStatuses: mapAdvisors((advisor) => (advisor === 'gpt' ? 'done' : 'thinking')),
-    }),
+    buildSample(0, { question: 'Is a master’s degree worth two years off work?' }),
     buildSample(1, input, { recommendation: input.options[0] }),
     buildSample(
       3,
@@ -62,9 +57,16 @@ function buildHistory(userId: string, input: CouncilInput): CouncilDetails[] {
 
 async function openHistory(context: StateContext): Promise<void> {
   const user = await createTestUser(context.backend);
-  await writeCouncils(context.backend.firestore, buildHistory(user.userId, context.input));
+  const history = buildHistory(user.userId, context.input);
+  await writeCouncils(context.backend.firestore, history);
   await context.openApp({ user });
-  await context.waitForText(SWIPED_QUESTION);
+  // A council that is created as running would be run by the trigger.
+  await context.backend.firestore.doc(`councils/${history[0]?.council.id}`).update({
+    status: 'running',
+    summary: null,
+    advisorStatuses: mapAdvisors((advisor) => (advisor === 'gpt' ? 'done' : 'thinking')),
+  });
+  await context.waitForText('1 of 3 done');
   await context.press('History');
   await context.waitForText('Undecided');
 }

@@ -29,6 +29,7 @@ async function createSubscriber(
 async function openSettings(context: StateContext, status?: Subscription['status']): Promise<void> {
   const { backend } = context;
   const user = await (status ? createSubscriber(context, status) : createTestUser(backend));
+  await backend.firestore.doc(`users/${user.userId}`).update({ email: 'sam@example.com' });
   for (let linkIndex = 0; linkIndex < SHARE_LINK_COUNT; linkIndex += 1) {
     await backend.firestore
       .doc(`shareLinks/${randomBytes(16).toString('base64url')}`)

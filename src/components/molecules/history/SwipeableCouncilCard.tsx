@@ -16,12 +16,15 @@ interface SwipeableCouncilCardProps extends CouncilCardProps {
   onDelete: (council: Council) => void;
 }
 
+/** The end of a swipe, or the tap that closes a swiped row, must not open the council. */
+function ignorePress(): void {}
+
 export const SwipeableCouncilCard = memo(function SwipeableCouncilCard({
   isOpen,
   onOpenChange,
   ...cardProps
 }: SwipeableCouncilCardProps): ReactElement {
-  const { council, onDelete } = cardProps;
+  const { council, onPress, onDelete } = cardProps;
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
@@ -56,11 +59,12 @@ export const SwipeableCouncilCard = memo(function SwipeableCouncilCard({
       ref={swipeableRef}
       overshootFriction={8}
       renderRightActions={() => deleteButton}
+      onSwipeableOpenStartDrag={() => onOpenChange(council, true)}
       onSwipeableWillOpen={() => onOpenChange(council, true)}
       onSwipeableWillClose={() => onOpenChange(council, false)}
       childrenContainerStyle={styles.card}
     >
-      <CouncilCard {...cardProps} />
+      <CouncilCard {...cardProps} onPress={isOpen ? ignorePress : onPress} />
     </Swipeable>
   );
 });

@@ -52,7 +52,9 @@ export function AccountCard({
           </AppText>
         </LinearGradient>
         <View style={styles.text}>
-          <AppText weight={600}>{account.email}</AppText>
+          <AppText weight={600} numberOfLines={1} ellipsizeMode="middle">
+            {account.email}
+          </AppText>
           <AppText variant="small" color="secondaryText">
             {planDescription}
           </AppText>
