@@ -18,9 +18,9 @@ export type Simulation = 'outage' | 'pending_payment';
 export const SIMULATION_SECONDS = 20;
 
 const TEST_CARDS: { outcome: CheckoutOutcome; label: string }[] = [
-  { outcome: 'approved', label: 'Test card 4242 · approves' },
-  { outcome: 'declined', label: 'Test card 0002 · declines' },
-  { outcome: 'pending', label: `Test card 3220 · takes ${SIMULATION_SECONDS} s` },
+  { outcome: 'approved', label: 'Card 4242 · approves' },
+  { outcome: 'declined', label: 'Card 0002 · declines' },
+  { outcome: 'pending', label: `Card 3220 · takes ${SIMULATION_SECONDS} s` },
 ];
 
 interface FakeCheckoutFormProps {
@@ -68,7 +68,7 @@ export function FakeCheckoutForm({ store, onSimulate }: FakeCheckoutFormProps): 
           </AppText>
         </View>
       </View>
-      <SectionLabel title="Pay with" />
+      <SectionLabel title="Test cards" />
       <CardList>
         {TEST_CARDS.map((card) => (
           <RadioRow

@@ -27,13 +27,14 @@ async function openPaywall(store?: FakeStore) {
   return { user, app };
 }
 
-/** Lasts until the next launch, which replaces `fetch`. */
+/** Lasts until the returned function is called, or the next launch replaces `fetch`. */
 function failSyncRequests() {
   const deviceFetch = globalThis.fetch;
   globalThis.fetch = (url, options) =>
     String(url).endsWith('/syncEntitlement')
       ? Promise.reject(new TypeError('Network request failed'))
       : deviceFetch(url, options);
+  return () => void (globalThis.fetch = deviceFetch);
 }
 
 it('acceptance 10: opens the Paywall at the quota, and runs the question after a trial checkout', async () => {
@@ -124,6 +125,20 @@ it('completes a purchase whose sync failed at the next launch', async () => {
   expect(await screen.findByText('Pro')).toBeOnTheScreen();
   expect(await readPlan(user)).toBe('trial');
   await waitFor(() => expect(app.store.getState().finishedTransactionIds).toHaveLength(1));
+});
+
+it('completes a purchase whose sync failed when the user tries again', async () => {
+  const { user } = await openPaywall();
+  const allowSyncRequests = failSyncRequests();
+  await press('Start free trial');
+  await press('Pay with test card');
+  await screen.findByText('Your purchase is safe');
+  allowSyncRequests();
+
+  await press('Turn on Pro');
+
+  expect(await screen.findByText('Your free trial has started.')).toBeOnTheScreen();
+  expect(await readPlan(user)).toBe('trial');
 });
 
 it('keeps the plan after a reinstall, even when the store is unavailable', async () => {

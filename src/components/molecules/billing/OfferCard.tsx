@@ -1,14 +1,18 @@
 import { spacing } from '@tercet/tokens/layout';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import type { OfferTerms } from '../../../wording/paywallWording';
 import { AppText } from '../../atoms/AppText';
 import { Card } from '../../atoms/Card';
 import { Icon } from '../../atoms/Icon';
 
+/** On a narrower screen the check mark would make the trial terms wrap. */
+const MIN_WIDTH_FOR_CHECK_MARK = 360;
+
 export function OfferCard({ terms }: { terms: OfferTerms }): ReactElement {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   return (
     <Card accessible style={styles.card}>
       <View style={styles.text}>
@@ -17,7 +21,9 @@ export function OfferCard({ terms }: { terms: OfferTerms }): ReactElement {
           {terms.firstCharge}
         </AppText>
       </View>
-      <Icon name="checkmark-circle" size={26} color="primary" />
+      {width >= MIN_WIDTH_FOR_CHECK_MARK && (
+        <Icon name="checkmark-circle" size={26} color="primary" />
+      )}
     </Card>
   );
 }
@@ -27,7 +33,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingVertical: 14,
+    padding: 14,
     borderWidth: 2,
     borderColor: colors.primary,
   },

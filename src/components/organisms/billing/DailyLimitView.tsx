@@ -29,7 +29,7 @@ export function DailyLimitView({
         <MessageState
           icon="time-outline"
           title="You’ve reached today’s limit"
-          message={`You can ask again ${describeDailyReset(nowMs)}.`}
+          message={`You can ask again\n${describeDailyReset(nowMs)}.`}
         >
           <Pill icon="checkmark" label="Your question is saved" />
         </MessageState>

@@ -34,7 +34,7 @@ export function ProOfferView({
     {
       icon: 'git-compare-outline',
       title: 'Room to explore',
-      description: 'Try other options and follow-ups freely.',
+      description: 'Try more options and follow-ups.',
     },
     {
       icon: 'close-circle-outline',
