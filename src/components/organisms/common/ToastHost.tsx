@@ -1,8 +1,9 @@
 import { radii, spacing } from '@tercet/tokens/layout';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { repeatRecentToast } from '../../../errors/toasts';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { AppText } from '../../atoms/AppText';
 import { ContentColumn } from '../../atoms/ContentColumn';
@@ -46,6 +47,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  useEffect(() => repeatRecentToast, []);
   return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} visibilityTime={5000} />;
 }
 
