@@ -72,6 +72,7 @@ describe('Verdict', () => {
     await press('Delete council');
 
     await screen.findByText(/No councils yet/);
+    expect(await screen.findByText('Council deleted.')).toBeOnTheScreen();
     expect((await backend.firestore.doc(`councils/${council.id}`).get()).exists).toBe(false);
     await waitFor(async () => expect(await readCachedDetails(user.userId, council.id)).toBeNull());
   });

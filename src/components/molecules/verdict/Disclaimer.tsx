@@ -13,5 +13,5 @@ export function Disclaimer(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  text: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  text: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });

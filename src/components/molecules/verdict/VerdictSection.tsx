@@ -1,4 +1,3 @@
-import { spacing } from '@tercet/tokens/layout';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SectionLabel } from '../common/SectionLabel';
@@ -17,4 +16,4 @@ export function VerdictSection({ title, children }: VerdictSectionProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: 10, paddingTop: spacing.sm } });
+const styles = StyleSheet.create({ section: { gap: 10 } });

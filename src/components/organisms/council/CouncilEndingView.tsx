@@ -35,7 +35,11 @@ export function CouncilEndingView({
   return (
     <>
       <MessageState {...BADGES[ending.kind]} title={ending.title} message={ending.message}>
-        <Pill icon="checkmark" label={formatUnchargedNotice(isFreePlan)} />
+        <Pill
+          tone={ending.kind === 'safety_risk' ? 'neutral' : 'primary'}
+          icon="checkmark"
+          label={formatUnchargedNotice(isFreePlan)}
+        />
       </MessageState>
       {hasAnswers && (
         <>

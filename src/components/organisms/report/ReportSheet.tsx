@@ -4,6 +4,7 @@ import { measureText } from '@tercet/domain/text';
 import { spacing } from '@tercet/tokens/layout';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { getErrorMessage } from '../../../errors/errorMessages';
 import { AppText } from '../../atoms/AppText';
 import { CardList } from '../../atoms/CardList';
@@ -46,6 +47,9 @@ export function ReportSheet({
 }: ReportSheetProps): ReactElement {
   const commentLength = measureText(form.comment);
   const isCommentTooLong = commentLength > MAX_NOTE_LENGTH;
+  // The keyboard leaves little room, so it goes to the comment and the chosen reason.
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const shownReasons = isKeyboardVisible && form.reason ? [form.reason] : REPORT_REASONS;
   const sendButton = (
     <AppButton
       label="Send report"
@@ -56,12 +60,14 @@ export function ReportSheet({
   );
   return (
     <Sheet title="Report this verdict" footer={sendButton} {...sheetProps}>
-      <AppText variant="small" color="secondaryText">
-        Choose what’s wrong. Our team will read this question and its verdict to look into it.
-      </AppText>
+      {!isKeyboardVisible && (
+        <AppText variant="small" color="secondaryText">
+          Choose what’s wrong. Our team will read this question and its verdict to look into it.
+        </AppText>
+      )}
       <View role="radiogroup" aria-label="Reason">
         <CardList>
-          {REPORT_REASONS.map((reason) => (
+          {shownReasons.map((reason) => (
             <RadioRow
               key={reason}
               label={REASON_LABELS[reason]}

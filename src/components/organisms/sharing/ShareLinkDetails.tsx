@@ -2,10 +2,10 @@ import { spacing } from '@tercet/tokens/layout';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../atoms/Card';
+import { Pill } from '../../atoms/Pill';
 import { IconTextRow } from '../../molecules/common/IconTextRow';
 import { Notice } from '../../molecules/common/Notice';
 import { TextButton } from '../../molecules/common/TextButton';
-import { StatusLabel } from '../../molecules/council/StatusLabel';
 
 interface ShareLinkDetailsProps {
   isOffline: boolean;
@@ -35,7 +35,7 @@ export function ShareLinkDetails({
       />
       {hasActiveLink && (
         <Card style={styles.activeLink}>
-          <StatusLabel icon="link-outline" label="The link is active" color="primary" />
+          <Pill icon="link-outline" label="The link is active" />
           <TextButton
             label="Revoke link"
             color={isRevoking ? 'secondaryText' : 'danger'}
@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xs,
   },
 });

@@ -11,7 +11,7 @@ export function OptionsSection({ tally }: { tally: Tally }): ReactElement {
   const leadingOptions = isTie(tally) ? tally.tiedOptions : [tally.shortlist[0]?.option];
   return (
     <VerdictSection title={SECTION_TITLES.options}>
-      {notice && <Notice icon="scale-outline" message={notice} />}
+      {notice && <Notice icon="information-circle-outline" message={notice} />}
       <CardList>
         {tally.shortlist.map((entry) => (
           <OptionScoreRow

@@ -1,8 +1,7 @@
 import type { Verdict } from '@tercet/domain/verdict';
 import { getFinishedAdvisors } from '@tercet/domain/verdictWording';
-import { spacing } from '@tercet/tokens/layout';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FadeInView } from '../../atoms/FadeInView';
 import { Disclaimer } from '../../molecules/verdict/Disclaimer';
 import { ChecklistSection } from './ChecklistSection';
@@ -25,7 +24,7 @@ export function VerdictContent({
 }: VerdictContentProps): ReactElement {
   const advisors = getFinishedAdvisors(verdict);
   return (
-    <>
+    <View style={styles.sections}>
       <FadeInView>
         <RecommendationCard verdict={verdict} hasOptions={hasOptions} />
       </FadeInView>
@@ -42,8 +41,8 @@ export function VerdictContent({
         {children}
         <Disclaimer />
       </FadeInView>
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ sections: { gap: spacing.md } });
+const styles = StyleSheet.create({ sections: { gap: 20 } });
