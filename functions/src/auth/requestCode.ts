@@ -2,16 +2,11 @@ import { randomInt } from 'node:crypto';
 import type { CallableResponses, ParsedRequest } from '@tercet/domain/callables';
 import type { Flags } from '@tercet/domain/flags';
 import { SIGN_IN_CODE_LENGTH } from '@tercet/domain/limits';
+import { DAY_MS, HOUR_MS } from '@tercet/domain/timeUnits';
 import { CallableError } from '../callableError';
 import { readFlags } from '../flags/readFlags';
 import { describeError } from '../logger';
-import {
-  addRateLimitEvent,
-  DAY_MS,
-  HOUR_MS,
-  removeRateLimitEvent,
-  type RateLimit,
-} from '../rateLimits';
+import { addRateLimitEvent, removeRateLimitEvent, type RateLimit } from '../rateLimits';
 import { retryOnConflict } from '../retryOnConflict';
 import type { ServerContext } from '../serverContext';
 import { storeSignInCode } from './signInCodes';

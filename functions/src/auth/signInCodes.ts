@@ -1,4 +1,5 @@
 import { MAX_SIGN_IN_ATTEMPTS, SIGN_IN_CODE_LIFETIME_MINUTES } from '@tercet/domain/limits';
+import { MINUTE_MS } from '@tercet/domain/timeUnits';
 import { timestampSchema } from '@tercet/domain/timestamp';
 import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import * as z from 'zod';
@@ -39,7 +40,7 @@ export async function storeSignInCode(
 ): Promise<void> {
   const recordRef = getSignInRecordRef(context.firestore, hashEmail(context, email));
   const nowMs = context.getCurrentTimeMs();
-  const expiresAt = nowMs + SIGN_IN_CODE_LIFETIME_MINUTES * 60_000;
+  const expiresAt = nowMs + SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS;
   const newCode = { hash: hashSignInCode(context, email, code), expiresAt };
 
   await retryOnConflict(async () => {

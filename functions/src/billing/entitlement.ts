@@ -1,4 +1,5 @@
 import type { Entitlement } from '@tercet/domain/subscription';
+import { DAY_MS } from '@tercet/domain/timeUnits';
 import type { StoreSubscription } from './receiptVerifier';
 
 /**
@@ -6,7 +7,7 @@ import type { StoreSubscription } from './receiptVerifier';
  * neither the interval between refreshes nor a store outage downgrades a paying user. The first
  * store read that reports no renewal ends the plan at once.
  */
-export const RENEWAL_LEEWAY_MS = 3 * 24 * 60 * 60 * 1000;
+export const RENEWAL_LEEWAY_MS = 3 * DAY_MS;
 
 export const FREE_ENTITLEMENT: Entitlement = { plan: 'free', planExpiresAt: null };
 

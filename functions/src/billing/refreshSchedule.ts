@@ -1,6 +1,5 @@
+import { DAY_MS } from '@tercet/domain/timeUnits';
 import type { StoreSubscription } from './receiptVerifier';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 // A subscription can resume by itself after a pause (3 months) followed by a hold (60 days).
 const RESUMPTION_WINDOW_MS = 180 * DAY_MS;

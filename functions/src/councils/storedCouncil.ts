@@ -1,11 +1,12 @@
 import { mapAdvisors } from '@tercet/domain/advisors';
 import type { ParsedRequest } from '@tercet/domain/callables';
 import { councilSchema } from '@tercet/domain/council';
+import { MINUTE_MS } from '@tercet/domain/timeUnits';
 import type { DocumentData } from 'firebase-admin/firestore';
 import * as z from 'zod';
 
 /** A council that is still active this long after its creation becomes `failed`. */
-export const COUNCIL_DEADLINE_MS = 5 * 60_000;
+export const COUNCIL_DEADLINE_MS = 5 * MINUTE_MS;
 
 /** `councils/{councilId}` with the fields that only the server reads. */
 export const storedCouncilSchema = councilSchema.extend({

@@ -1,6 +1,7 @@
 import type { ParsedRequest } from '@tercet/domain/callables';
+import { DAY_MS } from '@tercet/domain/timeUnits';
 import { readFlags } from '../flags/readFlags';
-import { addRateLimitEvent, DAY_MS, type RateLimit } from '../rateLimits';
+import { addRateLimitEvent, type RateLimit } from '../rateLimits';
 import { retryOnConflict } from '../retryOnConflict';
 import type { ServerContext } from '../serverContext';
 import { createVerdictBatch } from '../sharing/createVerdictBatch';

@@ -1,6 +1,6 @@
+import { DAY_MS } from '@tercet/domain/timeUnits';
 import { encodeFakeReceipt, type FakeReceipt } from '../../../dev/billing/fakeReceipt';
 import { createFakeReceiptVerifier } from '../../../dev/billing/fakeReceiptVerifier';
-import { DAY_MS } from '../../support/billing/mockStore';
 
 const { readSubscription } = createFakeReceiptVerifier();
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@tercet/domain/timeUnits';
 import { encodeFakeReceipt } from '../../../dev/billing/fakeReceipt';
-import { DAY_MS, type MockStore } from '../../support/billing/mockStore';
+import { type MockStore } from '../../support/billing/mockStore';
 import { startMockAppStore } from '../../support/billing/startMockAppStore';
 import { startMockPlayStore } from '../../support/billing/startMockPlayStore';
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@tercet/domain/timeUnits';
 import { encodeFakeReceipt } from '../../../dev/billing/fakeReceipt';
 import { createFakeReceiptVerifier } from '../../../dev/billing/fakeReceiptVerifier';
 import { syncEntitlement } from '../../../functions/src/billing/syncEntitlement';
-import { DAY_MS } from '../../../functions/src/rateLimits';
 import { reportVerdict } from '../../../functions/src/reports/reportVerdict';
 import type { ServerContext } from '../../../functions/src/serverContext';
 import { createShareLink } from '../../../functions/src/sharing/createShareLink';

@@ -1,10 +1,9 @@
+import { MINUTE_MS } from '@tercet/domain/timeUnits';
 import { consumeSignInCode } from '../../../functions/src/auth/consumeSignInCode';
 import { storeSignInCode } from '../../../functions/src/auth/signInCodes';
 import { countOutcomes } from '../../support/countOutcomes';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
 import { EMAIL, getWrongCode, receiveCode } from './signInSteps';
-
-const MINUTE_MS = 60_000;
 
 let context: TestContext;
 let code: string;

@@ -1,6 +1,6 @@
+import { DAY_MS, HOUR_MS } from '@tercet/domain/timeUnits';
 import { requestCode } from '../../../functions/src/auth/requestCode';
 import type { ServerContext } from '../../../functions/src/serverContext';
-import { DAY_MS, HOUR_MS } from '../../../functions/src/rateLimits';
 import { countOutcomes } from '../../support/countOutcomes';
 import { createTestContext, type TestContext } from '../../support/createTestContext';
 import { createTestUser } from '../../support/createTestUser';

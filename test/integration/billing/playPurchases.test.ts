@@ -1,9 +1,9 @@
+import { DAY_MS, HOUR_MS } from '@tercet/domain/timeUnits';
 import { refreshSubscriptions } from '../../../functions/src/billing/refreshSubscriptions';
 import {
   createBillingHarness,
   type BillingHarness,
 } from '../../support/billing/createBillingHarness';
-import { DAY_MS, HOUR_MS } from '../../support/billing/mockStore';
 import type { MockPlayStore } from '../../support/billing/startMockPlayStore';
 import { createTestUser } from '../../support/createTestUser';
 

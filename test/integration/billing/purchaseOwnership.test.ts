@@ -1,3 +1,4 @@
+import { DAY_MS } from '@tercet/domain/timeUnits';
 import { refreshSubscriptions } from '../../../functions/src/billing/refreshSubscriptions';
 import { removeSubscription } from '../../../functions/src/billing/removeSubscription';
 import {
@@ -5,7 +6,6 @@ import {
   PLATFORMS,
   type BillingHarness,
 } from '../../support/billing/createBillingHarness';
-import { DAY_MS } from '../../support/billing/mockStore';
 import { createTestUser, type TestUser } from '../../support/createTestUser';
 
 let harness: BillingHarness;

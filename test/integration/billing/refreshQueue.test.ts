@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS } from '@tercet/domain/timeUnits';
 import {
   REFRESH_PAGE_SIZE,
   REFRESH_TIME_LIMIT_MS,
@@ -7,7 +8,6 @@ import {
   createBillingHarness,
   type BillingHarness,
 } from '../../support/billing/createBillingHarness';
-import { DAY_MS, HOUR_MS } from '../../support/billing/mockStore';
 import { createTestUser } from '../../support/createTestUser';
 import { waitUntil } from '../../support/waitUntil';
 

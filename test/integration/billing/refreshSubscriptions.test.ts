@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS } from '@tercet/domain/timeUnits';
 import { RENEWAL_LEEWAY_MS } from '../../../functions/src/billing/entitlement';
 import {
   refreshSubscription,
@@ -8,7 +9,7 @@ import {
   PLATFORMS,
   type BillingHarness,
 } from '../../support/billing/createBillingHarness';
-import { DAY_MS, HOUR_MS, type PurchaseFields } from '../../support/billing/mockStore';
+import { type PurchaseFields } from '../../support/billing/mockStore';
 
 describe.each(PLATFORMS)('on %s', (platform) => {
   let harness: BillingHarness;

@@ -1,4 +1,5 @@
 import type { ErrorReason } from '@tercet/domain/errorReasons';
+import { DAY_MS } from '@tercet/domain/timeUnits';
 import { encodeFakeReceipt } from '../../../dev/billing/fakeReceipt';
 import {
   createBillingHarness,
@@ -6,7 +7,6 @@ import {
   type BillingHarness,
 } from '../../support/billing/createBillingHarness';
 import { createSigningChain } from '../../support/billing/createSigningChain';
-import { DAY_MS } from '../../support/billing/mockStore';
 import { buildTransaction } from '../../support/billing/startMockAppStore';
 import { createTestUser } from '../../support/createTestUser';
 

@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS } from '@tercet/domain/timeUnits';
 import {
   deleteAccount,
   finishAccountDeletions,
@@ -11,7 +12,6 @@ import {
   PLATFORMS,
   type BillingHarness,
 } from '../../support/billing/createBillingHarness';
-import { DAY_MS, HOUR_MS } from '../../support/billing/mockStore';
 import { createTestUser } from '../../support/createTestUser';
 import { waitUntil } from '../../support/waitUntil';
 

@@ -1,10 +1,10 @@
+import { DAY_MS } from '@tercet/domain/timeUnits';
 import { RENEWAL_LEEWAY_MS } from '../../../functions/src/billing/entitlement';
 import {
   createBillingHarness,
   PLATFORMS,
   type BillingHarness,
 } from '../../support/billing/createBillingHarness';
-import { DAY_MS } from '../../support/billing/mockStore';
 
 const FREE = { plan: 'free', planExpiresAt: null };
 const INACTIVE = { reason: 'subscription_inactive' };

@@ -1,10 +1,10 @@
+import { DAY_MS } from '@tercet/domain/timeUnits';
 import { syncEntitlement } from '../../../functions/src/billing/syncEntitlement';
 import {
   createBillingHarness,
   PLATFORMS,
   type BillingHarness,
 } from '../../support/billing/createBillingHarness';
-import { DAY_MS } from '../../support/billing/mockStore';
 import { waitUntil } from '../../support/waitUntil';
 
 let harness: BillingHarness;

@@ -6,6 +6,7 @@ import type { CouncilInput } from '@tercet/domain/councilInput';
 import { DEFAULT_FLAGS, type Flags } from '@tercet/domain/flags';
 import { getMonthKey } from '@tercet/domain/quota';
 import { instinctSchema, type Instinct } from '@tercet/domain/instinct';
+import { DAY_MS } from '@tercet/domain/timeUnits';
 import { verdictSchema, type Verdict } from '@tercet/domain/verdict';
 import type { DocumentData } from 'firebase-admin/firestore';
 import { cancelCouncil } from '../../../functions/src/councils/cancelCouncil';
@@ -33,7 +34,6 @@ import { waitUntil } from '../../support/waitUntil';
 
 /** The clock starts here, far from a day or month boundary. */
 export const START_TIME_MS = Date.UTC(2040, 5, 15, 12);
-export const DAY_MS = 24 * 60 * 60_000;
 
 export const QUESTION = 'Should I accept the offer in Lisbon?';
 export const OPTIONS = ['Move to Lisbon', 'Stay in Porto', 'Ask for remote work'];

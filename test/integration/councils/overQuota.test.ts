@@ -1,13 +1,8 @@
+import { DAY_MS } from '@tercet/domain/timeUnits';
 import { syncEntitlement } from '../../../functions/src/billing/syncEntitlement';
 import { getUserRef } from '../../../functions/src/documentRefs';
 import { countOutcomes } from '../../support/countOutcomes';
-import {
-  createHarness,
-  DAY_MS,
-  JUNK_INPUT,
-  SAFETY_RISK_INPUT,
-  START_TIME_MS,
-} from './councilHarness';
+import { createHarness, JUNK_INPUT, SAFETY_RISK_INPUT, START_TIME_MS } from './councilHarness';
 
 const AT_FREE_LIMIT = { freeUsedThisMonth: 3 };
 const AT_UNCHARGED_LIMIT = { dayKey: '2040-06-15', unchargedToday: 15 };

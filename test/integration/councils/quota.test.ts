@@ -1,8 +1,8 @@
+import { DAY_MS, MINUTE_MS } from '@tercet/domain/timeUnits';
 import { COUNCIL_DEADLINE_MS } from '../../../functions/src/councils/storedCouncil';
 import { countOutcomes } from '../../support/countOutcomes';
 import {
   createHarness,
-  DAY_MS,
   JUNK_INPUT,
   PRO_USER,
   SAFETY_RISK_INPUT,
@@ -68,7 +68,7 @@ describe('free plan', () => {
 
   it('does not charge a reservation to a later month', async () => {
     const harness = await createHarness();
-    harness.context.advanceClock(NEXT_MONTH_MS - START_TIME_MS - 60_000);
+    harness.context.advanceClock(NEXT_MONTH_MS - START_TIME_MS - MINUTE_MS);
     const councilId = await harness.submit();
     harness.context.advanceClock(120_000);
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '@tercet/domain/timeUnits';
 import { expireCouncils } from '../../../functions/src/councils/expireCouncils';
 import { COUNCIL_DEADLINE_MS } from '../../../functions/src/councils/storedCouncil';
 import { dumpBackend } from '../../support/dumpBackend';
@@ -67,7 +68,7 @@ describe('deadline', () => {
   it('fails a council that is active after 5 minutes, without a charge', async () => {
     const harness = await createHarness();
     const councilId = await harness.submit();
-    harness.context.advanceClock(5 * 60_000);
+    harness.context.advanceClock(5 * MINUTE_MS);
 
     await expireCouncils(harness.context);
 
@@ -81,9 +82,9 @@ describe('deadline', () => {
   it('leaves a finished council and one before its deadline', async () => {
     const harness = await createHarness();
     const finishedId = await harness.submitAndRun();
-    harness.context.advanceClock(2 * 60_000);
+    harness.context.advanceClock(2 * MINUTE_MS);
     const activeId = await harness.submit();
-    harness.context.advanceClock(4 * 60_000);
+    harness.context.advanceClock(4 * MINUTE_MS);
 
     await expireCouncils(harness.context);
 

@@ -1,8 +1,8 @@
 import { requestSchemas } from '@tercet/domain/callables';
+import { DAY_MS } from '@tercet/domain/timeUnits';
 import { deleteAccount } from '../../../functions/src/account/deleteAccount';
 import { deleteCouncil } from '../../../functions/src/councils/deleteCouncil';
 import { declareSignedInCallable } from '../../../functions/src/declareCallable';
-import { DAY_MS } from '../../../functions/src/rateLimits';
 import { reportVerdict } from '../../../functions/src/reports/reportVerdict';
 import { countOutcomes } from '../../support/countOutcomes';
 import type { TestContext } from '../../support/createTestContext';
