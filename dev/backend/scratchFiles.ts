@@ -25,6 +25,10 @@ export function setFakeScript(question: string, script: FakeScript): void {
   writeFileSync(getPath(`script:${question}`), JSON.stringify(script));
 }
 
+export function removeFakeScript(question: string): void {
+  rmSync(getPath(`script:${question}`));
+}
+
 export function readFakeScript(question: string): FakeScript | null {
   return JSON.parse(readEntry(`script:${question}`) ?? 'null') as FakeScript | null;
 }

@@ -7,7 +7,7 @@ import type { ServerContext } from '../../functions/src/serverContext';
 import { createTestUser } from '../../test/support/createTestUser';
 import { waitUntil } from '../../test/support/waitUntil';
 import { SAMPLE_COUNCILS, type SampleCouncil } from './sampleCouncils';
-import { setFakeScript } from './scratchFiles';
+import { removeFakeScript, setFakeScript } from './scratchFiles';
 
 export const TEST_LOGIN_EMAIL = 'demo@example.com';
 
@@ -33,6 +33,7 @@ async function seedCouncil(
     async () => !isActiveStatus(councilSchema.parse((await councilRef.get()).data()).status),
     120_000,
   );
+  removeFakeScript(question);
 
   const createdAt = new Date(Date.now() - ageDays * DAY_MS);
   const reviewAt = new Date(createdAt.getTime() + 30 * DAY_MS);

@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { APP_SCHEME, SHARE_PATH_PREFIX } from '@tercet/domain/appLinks';
 import type { RootParamList } from './routes';
 
 /** Share links open above the first screen, so that closing them has somewhere to go. */
@@ -7,10 +8,10 @@ export function createLinking(
   isSignedIn: boolean,
 ): LinkingOptions<RootParamList> {
   return {
-    prefixes: ['tercet://', publicBaseUrl],
+    prefixes: [`${APP_SCHEME}://`, publicBaseUrl],
     config: {
       initialRouteName: isSignedIn ? 'Tabs' : 'SignInEmail',
-      screens: { SharedVerdict: 's/:token' },
+      screens: { SharedVerdict: `${SHARE_PATH_PREFIX}:token` },
     },
   };
 }

@@ -8,6 +8,7 @@ import { HOME_STATES } from './homeStates';
 import { SETTINGS_STATES } from './settingsStates';
 import { PAYWALL_STATES } from './paywallStates';
 import { SIGN_IN_STATES } from './signInStates';
+import { WEB_STATES } from './webStates';
 
 export const ALL_STATES: ScreenState[] = [
   ...SIGN_IN_STATES,
@@ -19,4 +20,5 @@ export const ALL_STATES: ScreenState[] = [
   ...SETTINGS_STATES,
   ...DECISION_STATES,
   ...PAYWALL_STATES,
+  ...WEB_STATES,
 ];

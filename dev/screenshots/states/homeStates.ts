@@ -119,6 +119,19 @@ export const HOME_STATES: ScreenState[] = [
     },
   },
   {
+    name: 'app-error',
+    expectedMessages: /injected rendering error/,
+    prepare: async (context) => {
+      await openEmptyHome(context);
+      // The composer's length counter calls this method as soon as there is text.
+      await context.page.evaluate(
+        "Number.prototype.toLocaleString = () => { throw new Error('injected rendering error'); }; 0",
+      );
+      await context.page.getByLabel('Your question').fill(context.input.question);
+      await context.waitForText('Something went wrong');
+    },
+  },
+  {
     name: 'consent',
     prepare: async (context) => {
       await openEmptyHome(context, { aiConsentAt: null });
