@@ -3,6 +3,7 @@ import { defineInt, defineSecret, defineString } from 'firebase-functions/params
 import * as z from 'zod';
 import type { SmtpSettings } from './auth/smtpMailSender';
 import type { ModelSettings } from './models/createModelClient';
+import { readSetting, requiredSchema } from './readSetting';
 import type { SiteConfig } from './siteConfig';
 
 // `firebase deploy` refuses to continue while one of these parameters has no value.
@@ -30,20 +31,6 @@ export const SIGN_IN_SECRETS = [signInSecret, smtpPassword];
 export const MODEL_SECRETS = Object.values(apiKeys);
 
 const MIN_SIGN_IN_SECRET_LENGTH = 32;
-
-const requiredSchema = z.string().trim().min(1, 'is required');
-
-/** Call this at run time: parameters have no value while the functions are being discovered. */
-function readSetting<Value>(
-  parameter: { name: string; value: () => unknown },
-  schema: z.ZodType<Value>,
-): Value {
-  const result = schema.safeParse(parameter.value());
-  if (result.success) return result.data;
-  const error = new Error(`${parameter.name}: ${result.error.issues[0]?.message}`);
-  // Logs record an error's code but not its message.
-  throw Object.assign(error, { code: `invalid_setting:${parameter.name}` });
-}
 
 export function readSiteConfig(): SiteConfig {
   const httpsUrlSchema = z.url({ protocol: /^https$/, error: 'must be an https:// URL' });

@@ -21,10 +21,12 @@ it('reads the App Store settings from the environment and the site config', () =
   });
 });
 
-it('throws an error that names an App Store setting that is empty', () => {
+it('names an empty App Store setting in the error code, which logs record', () => {
   jest.replaceProperty(process, 'env', { APPLE_ISSUER_ID: '' });
 
-  expect(() => readAppStoreSettings(TEST_SITE_CONFIG)).toThrow('APPLE_ISSUER_ID');
+  expect(() => readAppStoreSettings(TEST_SITE_CONFIG)).toThrow(
+    expect.objectContaining({ code: 'invalid_setting:APPLE_ISSUER_ID' }),
+  );
 });
 
 it('leaves the Play credentials and host at their defaults', () => {

@@ -1,4 +1,5 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
+import { readSetting, requiredSchema } from '../readSetting';
 import type { SiteConfig } from '../siteConfig';
 import type { AppStoreSettings } from './appStoreVerifier';
 import type { PlaySettings } from './playVerifier';
@@ -18,21 +19,15 @@ const applePrivateKey = defineSecret('APPLE_PRIVATE_KEY');
 
 export const BILLING_SECRETS = [applePrivateKey];
 
-function requireValue(parameter: { name: string; value: () => string }): string {
-  const value = parameter.value();
-  if (!value) throw new Error(`setting ${parameter.name} must not be empty`);
-  return value;
-}
-
 /** Call this at run time, in a function that is bound to `BILLING_SECRETS`. */
 export function readAppStoreSettings({ applicationId, appleAppId }: SiteConfig): AppStoreSettings {
   return {
     applicationId,
     appleAppId,
-    issuerId: requireValue(appleIssuerId),
-    keyId: requireValue(appleKeyId),
-    privateKey: requireValue(applePrivateKey),
-    rootCertificates: requireValue(appleRootCertificates),
+    issuerId: readSetting(appleIssuerId, requiredSchema),
+    keyId: readSetting(appleKeyId, requiredSchema),
+    privateKey: readSetting(applePrivateKey, requiredSchema),
+    rootCertificates: readSetting(appleRootCertificates, requiredSchema),
     productionBaseUrl: 'https://api.storekit.apple.com',
     sandboxBaseUrl: 'https://api.storekit-sandbox.apple.com',
     timeoutMs: STORE_TIMEOUT_MS,
