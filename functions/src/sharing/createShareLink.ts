@@ -1,3 +1,4 @@
+import { SHARE_PATH_PREFIX } from '@tercet/domain/appLinks';
 import type { CallableResponses, ParsedRequest } from '@tercet/domain/callables';
 import { retryOnConflict } from '../retryOnConflict';
 import type { ServerContext } from '../serverContext';
@@ -35,5 +36,5 @@ export async function createShareLink(
   { councilId }: ParsedRequest<'createShareLink'>,
 ): Promise<CallableResponses['createShareLink']> {
   const token = await retryOnConflict(() => findOrCreateToken(context, userId, councilId));
-  return { token, url: `${context.getSiteConfig().publicBaseUrl}/s/${token}` };
+  return { token, url: `${context.getSiteConfig().publicBaseUrl}${SHARE_PATH_PREFIX}${token}` };
 }

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { ParsedRequest } from '@tercet/domain/callables';
 import { sharedVerdictSchema, type SharedVerdict } from '@tercet/domain/verdict';
 import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
@@ -6,6 +7,9 @@ import { getCouncilRef, getUserRef, getVerdictRef } from '../documentRefs';
 import { describeError } from '../logger';
 import type { ServerContext } from '../serverContext';
 import { getShareLinkRef, isShareToken } from './shareLinks';
+
+/** Writes to one document queue up, so the views of a popular link must not wait for their count. */
+const VIEW_COUNT_TIMEOUT_MS = 500;
 
 /** One error for every cause, so that the response reveals nothing about a token. */
 function createUnavailableError(): CallableError {
@@ -17,7 +21,10 @@ async function incrementViewCount(
   link: DocumentSnapshot,
 ): Promise<void> {
   try {
-    await link.ref.update({ viewCount: FieldValue.increment(1) });
+    await Promise.race([
+      link.ref.update({ viewCount: FieldValue.increment(1) }),
+      sleep(VIEW_COUNT_TIMEOUT_MS, undefined, { ref: false }),
+    ]);
   } catch (error) {
     logger.warn('share_view_count_failed', {
       councilId: link.get('councilId'),

@@ -7,6 +7,7 @@ import { getShareLinkRef } from '../../../functions/src/sharing/shareLinks';
 import { buildCouncil, buildVerdict } from '../../support/councilFixtures';
 import type { TestContext } from '../../support/createTestContext';
 import { interceptCommit } from '../../support/interceptCommit';
+import { waitUntil } from '../../support/waitUntil';
 import { createContextWithCouncil, createTestCouncil } from './createTestCouncil';
 
 const { question, options } = buildCouncil();
@@ -28,6 +29,10 @@ beforeEach(async () => {
   ({ token } = await createShareLink(context, userId, { councilId }));
 });
 afterEach(() => context.dispose());
+
+async function readViewCount(): Promise<number> {
+  return (await getShareLinkRef(context.firestore, token).get()).get('viewCount');
+}
 
 it('returns exactly the question, the options and the verdict', async () => {
   expect(await getShared(context, { token })).toStrictEqual(EXPECTED_RESPONSE);
@@ -58,7 +63,14 @@ it('returns markup, right-to-left text and emoji unchanged', async () => {
 it('counts each view', async () => {
   await Promise.all([getShared(context, { token }), getShared(context, { token })]);
 
-  expect((await getShareLinkRef(context.firestore, token).get()).get('viewCount')).toBe(2);
+  await waitUntil(async () => (await readViewCount()) >= 2);
+  expect(await readViewCount()).toBe(2);
+});
+
+it('returns the verdict when the viewCount update never ends', async () => {
+  interceptCommit(() => new Promise(() => undefined));
+
+  expect(await getShared(context, { token })).toStrictEqual(EXPECTED_RESPONSE);
 });
 
 it('returns the verdict when the viewCount update fails', async () => {
