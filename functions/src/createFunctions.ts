@@ -1,6 +1,5 @@
 import { FUNCTIONS_REGION, requestSchemas as schemas } from '@tercet/domain/callables';
 import { setGlobalOptions, type GlobalOptions } from 'firebase-functions/options';
-import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { deleteAccount, finishAccountDeletions } from './account/deleteAccount';
@@ -10,9 +9,9 @@ import { verifyCode } from './auth/verifyCode';
 import { refreshSubscriptions } from './billing/refreshSubscriptions';
 import { syncEntitlement } from './billing/syncEntitlement';
 import { cancelCouncil } from './councils/cancelCouncil';
+import { declareCouncilTrigger, type RunSupervisor } from './councils/declareCouncilTrigger';
 import { deleteCouncil } from './councils/deleteCouncil';
 import { expireCouncils } from './councils/expireCouncils';
-import { runCouncil } from './councils/runCouncil';
 import { skipPendingAdvisor } from './councils/skipPendingAdvisor';
 import { startCouncil } from './councils/startCouncil';
 import { declarePublicCallable, declareSignedInCallable } from './declareCallable';
@@ -29,8 +28,7 @@ export interface ServerDependencies {
   context: ServerContext;
   /** Each function is bound only to the groups that it reads. */
   secrets: { signIn: Secrets; models: Secrets; billing: Secrets };
-  /** Receives each council run. The trigger ends when the returned promise settles. */
-  superviseRun: (run: Promise<void>) => Promise<void>;
+  superviseRun: RunSupervisor;
 }
 
 export function createFunctions({
@@ -78,10 +76,7 @@ export function createFunctions({
       servePublicPage(context, request, response),
     ),
 
-    runCouncil: onDocumentCreated(
-      { document: 'councils/{councilId}', retry: true, timeoutSeconds: 330, secrets: models },
-      (event) => superviseRun(runCouncil(context, event.params.councilId)),
-    ),
+    runCouncil: declareCouncilTrigger(context, superviseRun, models),
 
     expireCouncils: onSchedule('every 1 minutes', () => expireCouncils(context)),
     finishAccountDeletions: onSchedule({ schedule: 'every 15 minutes', ...deletionOptions }, () =>

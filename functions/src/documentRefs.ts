@@ -1,4 +1,4 @@
-import type { Advisor } from '@tercet/domain/advisors';
+import { ADVISORS, type Advisor } from '@tercet/domain/advisors';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 export function getUserRef(firestore: Firestore, userId: string): DocumentReference {
@@ -23,4 +23,14 @@ export function getInstinctRef(councilRef: DocumentReference): DocumentReference
 
 export function getVerdictRef(councilRef: DocumentReference): DocumentReference {
   return councilRef.collection('verdict').doc('current');
+}
+
+/** The council and every document that its subcollections can hold. */
+export function listCouncilDocumentRefs(councilRef: DocumentReference): DocumentReference[] {
+  return [
+    councilRef,
+    ...ADVISORS.map((advisor) => getRunRef(councilRef, advisor)),
+    getInstinctRef(councilRef),
+    getVerdictRef(councilRef),
+  ];
 }

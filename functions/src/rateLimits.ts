@@ -13,9 +13,6 @@ import * as z from 'zod';
 import { CallableError } from './callableError';
 import type { ServerContext } from './serverContext';
 
-export const HOUR_MS = 60 * 60 * 1000;
-export const DAY_MS = 24 * HOUR_MS;
-
 /** At most `maxCount` events in any period of `windowMs`. */
 export interface RateLimit {
   /** The id of the document in `rateLimits`. */

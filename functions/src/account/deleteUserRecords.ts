@@ -1,9 +1,8 @@
-import { ADVISORS } from '@tercet/domain/advisors';
 import { isActiveStatus } from '@tercet/domain/council';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { getSignInRecordRef } from '../auth/signInCodes';
 import { removeCouncil } from '../councils/deleteCouncil';
-import { getInstinctRef, getRunRef, getVerdictRef } from '../documentRefs';
+import { listCouncilDocumentRefs } from '../documentRefs';
 import { queryRateLimits } from '../rateLimits';
 import type { ServerContext } from '../serverContext';
 import { writeInBatches } from '../writeInBatches';
@@ -38,9 +37,8 @@ export async function deleteCouncils(context: ServerContext, userId: string): Pr
   await Promise.all(activeCouncils.map((council) => removeCouncil(context, council.id)));
 
   const terminalCouncils = councils.filter((council) => !isActiveStatus(council.get('status')));
-  await writeInBatches(firestore, terminalCouncils, (batch, { ref }) => {
-    for (const advisor of ADVISORS) batch.delete(getRunRef(ref, advisor));
-    batch.delete(getInstinctRef(ref)).delete(getVerdictRef(ref)).delete(ref);
+  await writeInBatches(firestore, terminalCouncils, (batch, council) => {
+    for (const ref of listCouncilDocumentRefs(council.ref)) batch.delete(ref);
   });
 }
 

@@ -13,6 +13,10 @@ const RUNS = ADVISORS.map((advisor) => ({
 const answers = collectAnswers(RUNS);
 const [gpt, claude, gemini] = answers as [Answer, Answer, Answer];
 
+function removePrefix(label: string): string {
+  return label.replace('ADVISOR_', '');
+}
+
 describe('anonymizeAnswers', () => {
   it('puts each advisor first in some councils', () => {
     const firstReasonings = Array.from(
@@ -47,16 +51,28 @@ describe('assembleVerdict', () => {
     );
   });
 
-  it('replaces a label that the model wrote as two words', () => {
-    const synthesis = buildSynthesis(`${gpt.label.replace('ADVISOR_', 'Advisor ')} agrees.`);
+  it.each([
+    ['Advisor ', 'GPT'],
+    ['advisor-', 'GPT'],
+    ['ADVISOR\\_', 'GPT'],
+    ['', 'GPT'],
+    ['El asesor ', 'El asesor GPT'],
+  ])('replaces a label whose prefix the model wrote as %j', (prefix, expectedText) => {
+    const synthesis = buildSynthesis(gpt.label.replace('ADVISOR_', prefix));
 
-    expect(assembleVerdict(splitTally, synthesis, answers).rationale).toBe('GPT agrees.');
+    expect(assembleVerdict(splitTally, synthesis, answers).rationale).toBe(expectedText);
   });
 
-  it('keeps "Advisor A" from the user’s own question', () => {
-    expect(assembleVerdict(splitTally, buildSynthesis('Hire Advisor A.'), answers).rationale).toBe(
-      'Hire Advisor A.',
-    );
+  it.each(['Hire Advisor A.', 'Buy the Audi Q7.'])('keeps the user’s own words in "%s"', (text) => {
+    expect(assembleVerdict(splitTally, buildSynthesis(text), answers).rationale).toBe(text);
+  });
+
+  it('attributes a disagreement whose label has no prefix', () => {
+    const disagreements = [{ point: 'Timing matters.', labels: [removePrefix(claude.label)] }];
+
+    const verdict = assembleVerdict(splitTally, buildSynthesis('', { disagreements }), answers);
+
+    expect(verdict.disagreements).toEqual([{ point: 'Timing matters.', advisors: ['claude'] }]);
   });
 
   it('keeps only the disagreements that name a finished advisor', () => {
@@ -123,6 +139,16 @@ describe('tallyMergedOptions', () => {
     const tally = tallyMergedOptions(buildMerge([0, 1, null]), answers);
 
     expect(tally?.shortlist[1]?.option).toBe('Stay, as Gemini says');
+  });
+
+  it('accepts mappings whose labels have no prefix', () => {
+    const merge = buildMerge([0, 1, null]);
+    const mappings = merge.mappings.map((entry) => ({
+      ...entry,
+      label: removePrefix(entry.label),
+    }));
+
+    expect(tallyMergedOptions({ ...merge, mappings }, answers)?.voteSplit).toBe('2–1');
   });
 
   it('returns null when an advisor’s top option is not on the shortlist', () => {

@@ -11,12 +11,14 @@ export interface Answer extends AnonymousAnswer {
   recommendation: string;
 }
 
-/** Not "Advisor A", which a question about financial advisors can contain. */
-const LABELS = ['ADVISOR_Q7', 'ADVISOR_X4', 'ADVISOR_Z9'];
+const LABEL_PREFIX = 'ADVISOR_';
+
+/** No ordinary text contains these, as it can contain "Advisor A" or "Audi Q7". */
+const LABEL_CODES = ['QJ7K', 'XV4N', 'ZW9P'];
 
 /** Gives each finished run a random label. The answers keep the order of `runs`. */
-export function collectAnswers(runs: StoredRun[]): Answer[] {
-  const unusedLabels = [...LABELS];
+export function collectAnswers(runs: Omit<StoredRun, 'id' | 'councilId'>[]): Answer[] {
+  const unusedLabels = LABEL_CODES.map((code) => LABEL_PREFIX + code);
   return runs.flatMap(({ advisor, reasoning, recommendation, optionVotes, topOptionIndex }) => {
     if (reasoning === null || recommendation === null) return [];
     if (optionVotes === null || topOptionIndex === null) return [];
@@ -45,11 +47,21 @@ export function anonymizeAnswers(answers: Answer[]): AnonymousAnswer[] {
     .sort((first, second) => first.label.localeCompare(second.label));
 }
 
-/** Replaces each label in `text` with its advisor's name, also when a model wrote "Advisor Q7". */
+/** A model may respell, translate or drop the prefix of a label, so only the code has to match. */
+function createLabelPattern({ label }: Answer): RegExp {
+  const code = label.slice(LABEL_PREFIX.length);
+  return new RegExp(String.raw`(advisor[\\_ -]*)?${code}`, 'gi');
+}
+
+export function containsLabel(text: string, answer: Answer): boolean {
+  return createLabelPattern(answer).test(text);
+}
+
+/** Replaces each label in `text` with its advisor's name. */
 export function restoreNames(text: string, answers: Answer[]): string {
   return answers.reduce(
-    (restored, { label, advisor }) =>
-      restored.replace(new RegExp(label.replace('_', '\\\\?[_ ]'), 'gi'), ADVISOR_NAMES[advisor]),
+    (restored, answer) =>
+      restored.replace(createLabelPattern(answer), ADVISOR_NAMES[answer.advisor]),
     text,
   );
 }

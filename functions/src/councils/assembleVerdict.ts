@@ -1,7 +1,7 @@
 import type { Tally, Verdict } from '@tercet/domain/verdict';
 import { describeDissent } from '@tercet/domain/verdictWording';
 import type { SynthesisOutput } from '../models/advisorClient';
-import { restoreNames, type Answer } from './answers';
+import { containsLabel, restoreNames, type Answer } from './answers';
 
 type Disagreements = Verdict['disagreements'];
 
@@ -10,7 +10,9 @@ function attributeDisagreements(synthesis: SynthesisOutput, answers: Answer[]): 
   return synthesis.disagreements
     .map(({ point, labels }) => ({
       point: restoreNames(point, answers),
-      advisors: answers.filter(({ label }) => labels.includes(label)).map(({ advisor }) => advisor),
+      advisors: answers
+        .filter((answer) => labels.some((label) => containsLabel(label, answer)))
+        .map(({ advisor }) => advisor),
     }))
     .filter(({ advisors }) => advisors.length > 0);
 }

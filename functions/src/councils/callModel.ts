@@ -6,7 +6,7 @@ import type { ServerContext } from '../serverContext';
 
 /** What all model calls of one council share. */
 export interface CallScope {
-  context: ServerContext;
+  context: Pick<ServerContext, 'logger'>;
   client: AdvisorClient;
   flags: Flags;
   councilId: string;
@@ -14,7 +14,7 @@ export interface CallScope {
   signal: AbortSignal;
 }
 
-export type RequestSender<Output> = (call: ModelCall) => Promise<ModelResult<Output>>;
+type RequestSender<Output> = (call: ModelCall) => Promise<ModelResult<Output>>;
 
 export type ModelOutcome<Output> = { latencyMs: number } & (
   { errorCode: null; output: Output } | { errorCode: ModelErrorCode | 'timeout' }
@@ -55,7 +55,7 @@ export async function callModel<Output>(
     if (!(error instanceof ModelError)) throw error;
     const latencyMs = Date.now() - startedAtMs;
     if (timeoutController.signal.aborted) {
-      logger.warn('model_call_timed_out', { ...logFields, latencyMs });
+      logger.warn('model_call_timed_out', { ...logFields, latencyMs, errorCode: 'timeout' });
       return { errorCode: 'timeout', latencyMs };
     }
     if (signal.aborted) {

@@ -1,7 +1,6 @@
-import { ADVISORS } from '@tercet/domain/advisors';
 import type { ParsedRequest } from '@tercet/domain/callables';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
-import { getCouncilRef, getInstinctRef, getRunRef, getVerdictRef } from '../documentRefs';
+import { getCouncilRef, listCouncilDocumentRefs } from '../documentRefs';
 import { requireOwnCouncil } from '../requireDocuments';
 import type { ServerContext } from '../serverContext';
 import { cancelIfActive } from './cancelCouncil';
@@ -35,13 +34,7 @@ export async function removeCouncil(context: ServerContext, councilId: string): 
     findReferringDocuments(firestore, councilId),
     cancelIfActive(context, councilId),
   ]);
-  await deleteAtomically(firestore, [
-    councilRef,
-    ...ADVISORS.map((advisor) => getRunRef(councilRef, advisor)),
-    getInstinctRef(councilRef),
-    getVerdictRef(councilRef),
-    ...referringRefs,
-  ]);
+  await deleteAtomically(firestore, [...listCouncilDocumentRefs(councilRef), ...referringRefs]);
   // A link or a report can be created between the first query and the deletion.
   await deleteAtomically(firestore, await findReferringDocuments(firestore, councilId));
 }

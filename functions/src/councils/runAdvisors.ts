@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { mapAdvisors, type Advisor } from '@tercet/domain/advisors';
-import { findTopOptionIndex } from '@tercet/domain/voteTally';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { getRunRef } from '../documentRefs';
 import type { AdvisorOutput, ModelCall, ModelResult } from '../models/advisorClient';
 import { ModelError } from '../models/modelError';
 import type { Attempt } from './attempt';
-import { callModel, type ModelOutcome } from './callModel';
+import { callModel } from './callModel';
 import type { CommittedChange, CouncilChange } from './changeCouncil';
 import { startReasoningWriter, type ReasoningWriter } from './reasoningWriter';
 import type { StoredCouncil } from './storedCouncil';
@@ -14,7 +13,7 @@ import {
   buildRunEnd,
   EMPTY_ANSWER,
   listPendingAdvisors,
-  type RunOutcome,
+  toRunOutcome,
   type StoredRun,
 } from './storedRun';
 
@@ -56,20 +55,6 @@ async function requestAdviceWithRetry(
     setReasoning(null);
     return client.requestAdvice(input, call, setReasoning);
   }
-}
-
-function toRunOutcome(outcome: ModelOutcome<AdvisorOutput>): RunOutcome {
-  const { errorCode, latencyMs } = outcome;
-  if (outcome.errorCode !== null) {
-    const status = errorCode === 'timeout' ? 'timeout' : 'error';
-    return { ...EMPTY_ANSWER, status, errorCode, latencyMs };
-  }
-  const { reasoning, optionVotes, statedOptionIndex } = outcome.output;
-  const optionScores = optionVotes.map((vote) => vote.score);
-  const topOptionIndex = findTopOptionIndex(optionScores, statedOptionIndex);
-  const recommendation = optionVotes[topOptionIndex]?.option ?? null;
-  const answer = { reasoning, optionVotes, topOptionIndex, recommendation };
-  return { ...answer, status: 'done', errorCode, latencyMs };
 }
 
 async function runAdvisor(

@@ -5,7 +5,7 @@ import {
   type VoteResult,
 } from '@tercet/domain/buildTally';
 import type { MergedOptions } from '../models/advisorClient';
-import { restoreNames, type Answer } from './answers';
+import { containsLabel, restoreNames, type Answer } from './answers';
 
 export function tallyUserOptions(options: string[], answers: Answer[]): VoteResult {
   const votes = answers.map(({ advisor, optionVotes, topOptionIndex }) => ({
@@ -18,7 +18,7 @@ export function tallyUserOptions(options: string[], answers: Answer[]): VoteResu
 
 /** Returns null when the advisor's own top option is not on the shortlist. */
 function mapOntoShortlist(answer: Answer, merged: MergedOptions): ShortlistVote | null {
-  const mapping = merged.mappings.find(({ label }) => label === answer.label);
+  const mapping = merged.mappings.find(({ label }) => containsLabel(label, answer));
   const shortlistIndexes = mapping?.shortlistIndexes ?? [];
   const topOptionIndex = shortlistIndexes[answer.topOptionIndex] ?? null;
   if (topOptionIndex === null) return null;

@@ -8,6 +8,9 @@ export const MAX_STAKES_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_REQUEST_BYTES = 64 * 1024;
 
+/** An advisor scores an option with an integer from 0 to this. */
+export const MAX_ADVISOR_SCORE = 10;
+
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 export const MAX_SIGN_IN_ATTEMPTS = 5;

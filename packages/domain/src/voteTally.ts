@@ -1,6 +1,5 @@
 import { ADVISORS, MIN_ADVISOR_COUNT, type Advisor } from './advisors';
-
-const MAX_SCORE = 10;
+import { MAX_ADVISOR_SCORE } from './limits';
 
 export interface AdvisorVote {
   advisor: Advisor;
@@ -70,7 +69,7 @@ function computeConsensusScore(
   advisorCount: number,
 ): number {
   const differences = scoresByOption.flatMap(listPairDifferences);
-  const scale = 2 * MAX_SCORE * differences.length;
+  const scale = 2 * MAX_ADVISOR_SCORE * differences.length;
   // A single division of integers represents an exact half exactly, so it always rounds up.
   return Math.round(
     (100 * pluralityCount * (scale - sumValues(differences))) / (advisorCount * scale),
@@ -78,7 +77,7 @@ function computeConsensusScore(
 }
 
 function isValidScore(score: number): boolean {
-  return Number.isInteger(score) && score >= 0 && score <= MAX_SCORE;
+  return Number.isInteger(score) && score >= 0 && score <= MAX_ADVISOR_SCORE;
 }
 
 /** Transposes `votes` into one list of scores per option. */

@@ -35,7 +35,7 @@ describe('logs', () => {
     await harness.submitAndRun();
 
     expect(listLogEntries(harness, 'model_call_timed_out')).toMatchObject([
-      { level: 'warn', fields: { role: 'advisor', provider: 'claude' } },
+      { level: 'warn', fields: { role: 'advisor', provider: 'claude', errorCode: 'timeout' } },
     ]);
   });
 

@@ -1,11 +1,10 @@
-import { MAX_OPTION_LENGTH, MIN_OPTION_COUNT } from '@tercet/domain/limits';
+import { MAX_ADVISOR_SCORE, MAX_OPTION_LENGTH, MIN_OPTION_COUNT } from '@tercet/domain/limits';
 import { normalizeText } from '@tercet/domain/text';
 import * as z from 'zod';
 import type { AdvisorOutput } from '../advisorClient';
 import { ModelError } from '../modelError';
 import { isSameOption, requireText, truncateText } from './outputText';
 
-const MAX_SCORE = 10;
 const MAX_OWN_OPTION_COUNT = 4;
 
 /** Keys stream in schema order, so `reasoning` is first. */
@@ -20,8 +19,11 @@ export type AdvisorResponse = z.infer<typeof advisorResponseSchema>;
 type OptionVote = AdvisorOutput['optionVotes'][number];
 
 function parseScore(score: number): number {
-  if (score < 0 || score > MAX_SCORE) {
-    throw new ModelError('invalid_output', `score must be 0-${MAX_SCORE}, received ${score}`);
+  if (score < 0 || score > MAX_ADVISOR_SCORE) {
+    throw new ModelError(
+      'invalid_output',
+      `score must be 0-${MAX_ADVISOR_SCORE}, received ${score}`,
+    );
   }
   return Math.round(score);
 }

@@ -49,6 +49,7 @@ it.each(['rationale', 'reversalCondition', 'primaryRisk', 'firstAction'])(
 it.each([
   { shortlist: ['Rent'], mappings: [] },
   { shortlist: ['A', 'B', 'C', 'D', 'E', 'F'] },
+  { shortlist: ['Rent', ' rent'] },
   { recommendedIndex: 2 },
   { recommendedIndex: 0.5 },
   { mappings: [{ label: 'A', shortlistIndexes: [-1] }] },

@@ -1,3 +1,4 @@
+import { getOptionKey } from '@tercet/domain/councilInput';
 import { MAX_OPTION_COUNT, MAX_OPTION_LENGTH, MIN_OPTION_COUNT } from '@tercet/domain/limits';
 import { normalizeText } from '@tercet/domain/text';
 import * as z from 'zod';
@@ -55,13 +56,14 @@ function parseMergedOptions({
       );
     }
   }
-  return {
-    shortlist: shortlist.map((option) =>
-      truncateText(requireText(option, 'a shortlist option'), MAX_OPTION_LENGTH),
-    ),
-    mappings,
-    recommendedIndex,
-  };
+  const options = shortlist.map((option) =>
+    truncateText(requireText(option, 'a shortlist option'), MAX_OPTION_LENGTH),
+  );
+  // Votes for one action would otherwise count as a split.
+  if (new Set(options.map(getOptionKey)).size < options.length) {
+    throw new ModelError('invalid_output', 'shortlist must not repeat an option');
+  }
+  return { shortlist: options, mappings, recommendedIndex };
 }
 
 export function parseSynthesisOutput(response: SynthesisResponse): SynthesisOutput {
