@@ -11,8 +11,6 @@ import { ALL_STATES } from './states/allStates';
 
 const STEP_TIMEOUT_MS = 60_000;
 const RENDER_DELAY_MS = 450;
-const HIDE_DEV_OVERLAYS =
-  '[data-testid="sample-answers-label"], #error-overlay, #error-toast { display: none !important }';
 
 // Logged by the browser or by libraries, not by the app's own code.
 const THIRD_PARTY_MESSAGES = [
@@ -62,7 +60,6 @@ async function captureState(
         `${state.name}.${colorScheme}.png`,
       ),
       fullPage: state.isFullPage,
-      style: HIDE_DEV_OVERLAYS,
     });
   }
   await page.close();

@@ -6,6 +6,9 @@ import { PREVIEW_URL } from '../cli/runExpo';
 import { storeBrowserSession } from './browserSession';
 import type { StateContext } from './screenState';
 
+const HIDE_DEV_OVERLAYS =
+  '[data-testid="sample-answers-label"], #error-overlay, #error-toast { display: none !important }';
+
 export function createStateContext(page: Page, input: CouncilInput): StateContext {
   const backend = getAdminClient();
   return {
@@ -15,6 +18,7 @@ export function createStateContext(page: Page, input: CouncilInput): StateContex
     openApp: async ({ user, path = '/' } = {}) => {
       if (user) await storeBrowserSession(page, backend, user.userId);
       await page.goto(PREVIEW_URL + path);
+      await page.addStyleTag({ content: HIDE_DEV_OVERLAYS });
       await page.getByRole('heading').first().waitFor();
       if (user && path === '/') await page.getByLabel('Your question').waitFor();
     },

@@ -66,5 +66,5 @@ export function HomeScreen(): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1 },
-  column: { flexGrow: 1, gap: 10, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  column: { flexGrow: 1, gap: 10, paddingTop: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -8,6 +8,7 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { AppText } from '../../atoms/AppText';
 import { AppTextInput } from '../../atoms/AppTextInput';
 import { ContentColumn } from '../../atoms/ContentColumn';
+import { EdgeFade } from '../../atoms/EdgeFade';
 import { ChoiceChip } from '../../molecules/common/ChoiceChip';
 import { IconButton } from '../../molecules/common/IconButton';
 import { LengthCounter } from '../../molecules/common/LengthCounter';
@@ -40,6 +41,7 @@ export function QuestionComposer(props: QuestionComposerProps): ReactElement {
 
   return (
     <ContentColumn style={styles.column}>
+      <EdgeFade />
       <View style={[styles.composer, !isEmpty && styles.activeComposer]}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -102,7 +104,6 @@ const useStyles = createThemedStyles((colors) => ({
   column: {
     flexShrink: 1,
     paddingHorizontal: spacing.md,
-    paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
   composer: {
