@@ -26,7 +26,7 @@ export function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         getTextStyle(variant, weight),
-        { color: colors[color], textAlign: align, flexShrink: 1 },
+        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
         style,
       ]}
       {...textProps}
