@@ -13,6 +13,9 @@ import { PaywallHeader } from './PaywallHeader';
 /** Below this height, in points at the default text size, a docked checkout leaves no room to scroll. */
 const MIN_DOCKED_LAYOUT_HEIGHT = 520;
 
+/** From this height, a docked checkout would be far from the benefits, so both are centered instead. */
+const MIN_TABLET_HEIGHT = 1000;
+
 interface ProOfferViewProps extends CheckoutPanelProps {
   message: string;
   proDailyLimit: number;
@@ -24,7 +27,9 @@ export function ProOfferView({
   ...panelProps
 }: ProOfferViewProps): ReactElement {
   const { height, fontScale } = useWindowDimensions();
-  const isDocked = height / fontScale >= MIN_DOCKED_LAYOUT_HEIGHT;
+  const isCramped = height / fontScale < MIN_DOCKED_LAYOUT_HEIGHT;
+  const isTablet = height >= MIN_TABLET_HEIGHT;
+  const isDocked = !isCramped && !isTablet;
   const benefits = [
     {
       icon: 'infinite-outline',
@@ -45,10 +50,13 @@ export function ProOfferView({
 
   return (
     <ScreenContainer>
-      <PaywallHeader message={isDocked ? message : undefined} onClose={panelProps.onClose} />
-      <ScrollView alwaysBounceVertical={false}>
+      <PaywallHeader message={isCramped ? undefined : message} onClose={panelProps.onClose} />
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={isTablet && styles.tabletContent}
+      >
         <ContentColumn style={styles.benefits}>
-          {!isDocked && <AppText weight={500}>{message}</AppText>}
+          {isCramped && <AppText weight={500}>{message}</AppText>}
           {benefits.map((benefit, index) => (
             <FadeInView key={benefit.title} index={index}>
               <IconTextRow {...benefit} />
@@ -63,5 +71,13 @@ export function ProOfferView({
 }
 
 const styles = StyleSheet.create({
+  tabletContent: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: 480,
+    maxWidth: '100%',
+    gap: spacing.xl,
+  },
   benefits: { gap: spacing.lg, paddingTop: 20, paddingBottom: spacing.sm },
 });
