@@ -2,25 +2,13 @@ import type { ReportReason } from '@tercet/domain/callables';
 import { useState } from 'react';
 import { showToast } from '../../errors/toasts';
 import { callFunction } from '../../services/firebase/callFunction';
+import type { ReportControls, ReportForm } from '../../types/report';
 import { useServerAction } from '../common/useServerAction';
 import { useServices } from '../common/useServices';
 
-interface ReportForm {
-  reason: ReportReason | null;
-  comment: string;
-}
-
 interface VerdictReport {
   openReportSheet: () => void;
-  /** Props for `ReportSheet`. */
-  reportSheet: {
-    isVisible: boolean;
-    form: ReportForm;
-    isPending: boolean;
-    onFormChange: (form: ReportForm) => void;
-    onSend: (reason: ReportReason) => void;
-    onClose: () => void;
-  };
+  reportSheet: ReportControls;
 }
 
 const EMPTY_FORM: ReportForm = { reason: null, comment: '' };

@@ -5,25 +5,15 @@ import { callFunction } from '../../services/firebase/callFunction';
 import { capturePicture } from '../../services/sharing/capturePicture';
 import { copyText } from '../../services/sharing/clipboard';
 import { watchActiveShareLinks } from '../../services/sharing/shareLinks';
+import type { SharingControls } from '../../types/sharing';
 import { useIsOffline } from '../common/useIsOffline';
-import { useServerAction, type ServerAction } from '../common/useServerAction';
+import { useServerAction } from '../common/useServerAction';
 import { useServices } from '../common/useServices';
 import { useUserId } from '../session/useUserId';
 
 interface VerdictSharing {
   openShareSheet: () => void;
-  /** Props for `ShareVerdictSheet`. */
-  shareVerdictSheet: {
-    isVisible: boolean;
-    isOffline: boolean;
-    hasActiveLink: boolean;
-    shareLink: ServerAction<[]>;
-    copyLink: ServerAction<[]>;
-    revokeLink: ServerAction<[]>;
-    isSharingPicture: boolean;
-    onSharePicture: (pictureRef: RefObject<View | null>) => void;
-    onClose: () => void;
-  };
+  shareVerdictSheet: SharingControls;
 }
 
 export function useVerdictSharing(councilId: string): VerdictSharing {

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { getErrorMessage } from '../../../errors/errorMessages';
+import type { ReportControls } from '../../../types/report';
 import { AppText } from '../../atoms/AppText';
 import { CardList } from '../../atoms/CardList';
 import { AppButton } from '../../molecules/common/AppButton';
@@ -24,27 +25,13 @@ const REASON_LABELS: Record<ReportReason, string> = {
 
 const COMMENT_LABEL = 'Comment (optional)';
 
-interface ReportForm {
-  reason: ReportReason | null;
-  comment: string;
-}
-
-interface ReportSheetProps {
-  isVisible: boolean;
-  form: ReportForm;
-  isPending: boolean;
-  onFormChange: (form: ReportForm) => void;
-  onSend: (reason: ReportReason) => void;
-  onClose: () => void;
-}
-
 export function ReportSheet({
   form,
   isPending,
   onFormChange,
   onSend,
   ...sheetProps
-}: ReportSheetProps): ReactElement {
+}: ReportControls): ReactElement {
   const commentLength = measureText(form.comment);
   const isCommentTooLong = commentLength > MAX_NOTE_LENGTH;
   // The keyboard leaves little room, so it goes to the comment and the chosen reason.

@@ -1,29 +1,16 @@
 import type { Tally } from '@tercet/domain/verdict';
-import { useRef, useState, type ReactElement, type RefObject } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { SharingControls } from '../../../types/sharing';
 import { AppText } from '../../atoms/AppText';
 import { AppButton } from '../../molecules/common/AppButton';
 import { Sheet } from '../common/Sheet';
 import { ShareLinkDetails } from './ShareLinkDetails';
 import { VerdictPicture } from './VerdictPicture';
 
-interface LinkAction {
-  run: () => void;
-  isPending: boolean;
-}
-
-interface ShareVerdictSheetProps {
+interface ShareVerdictSheetProps extends SharingControls {
   question: string;
   tally: Tally;
-  isVisible: boolean;
-  isOffline: boolean;
-  hasActiveLink: boolean;
-  shareLink: LinkAction;
-  copyLink: LinkAction;
-  revokeLink: LinkAction;
-  isSharingPicture: boolean;
-  onSharePicture: (pictureRef: RefObject<View | null>) => void;
-  onClose: () => void;
 }
 
 /** The ways to share, with the picture's preview as a second step of the same sheet. */
