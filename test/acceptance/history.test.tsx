@@ -73,7 +73,7 @@ it('shows undecided verdicts and due reviews under their filters', async () => {
   await openHistory([{ question: FLAT_QUESTION }, { question: CAFE_QUESTION, decisionRecord }]);
 
   await press('Undecided');
-  await waitFor(() => expect(screen.queryByText(CAFE_QUESTION)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(CAFE_QUESTION)).not.toBeOnTheScreen());
   expect(screen.getByText(FLAT_QUESTION)).toBeOnTheScreen();
 
   await press('To review');
@@ -93,7 +93,8 @@ it('deletes a swiped council from the list, the server and the device', async ()
   expect(findUnnamedControls()).toEqual([]);
   await press('Delete council');
 
-  await waitFor(() => expect(screen.queryAllByText(CAFE_QUESTION)).toHaveLength(0));
+  await screen.findByText('Council deleted.');
+  expect(screen.queryByText(CAFE_QUESTION)).not.toBeOnTheScreen();
   expect((await backend.firestore.doc(`councils/${councilId}`).get()).exists).toBe(false);
   await waitUntil(async () => !(await readDeviceStorage()).includes(councilId));
   expect(await readCachedCouncils(user.userId)).toEqual([councils[1]]);
@@ -131,7 +132,7 @@ describe('after a cold start without a connection', () => {
 
     await typeInto(SEARCH_LABEL, 'flat');
 
-    await waitFor(() => expect(screen.queryByText(CAFE_QUESTION)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(CAFE_QUESTION)).not.toBeOnTheScreen());
     expect(screen.getByText(FLAT_QUESTION)).toBeOnTheScreen();
     expect(screen.getByText('You’re offline. Search covers saved councils.')).toBeOnTheScreen();
   });
