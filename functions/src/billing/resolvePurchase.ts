@@ -20,10 +20,10 @@ async function findBoundUserId(
   billingAccountId: string | null,
 ): Promise<string | undefined> {
   if (billingAccountId === null) return undefined;
-  const { docs } = await transaction.get(
-    firestore.collection('users').where('billingAccountId', '==', billingAccountId).limit(1),
-  );
-  return docs[0]?.id;
+  // The query runs outside the transaction, which then locks one user instead of a range of them.
+  const query = firestore.collection('users').where('billingAccountId', '==', billingAccountId);
+  const [match] = (await query.limit(1).get()).docs;
+  return match && (await transaction.get(match.ref)).exists ? match.id : undefined;
 }
 
 /** Compares a store read with the records. Returns null when a later purchase has replaced it. */
