@@ -62,6 +62,20 @@ it('finds and highlights a question beyond the loaded page', async () => {
   expect(findUnnamedControls()).toEqual([]);
 });
 
+it('loads older councils when the list is scrolled to its end', async () => {
+  await openHistory([...Array(20).fill({}), { question: CAFE_QUESTION }]);
+
+  fireEvent.scroll(screen.getByText('Question number 0?'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: 1200 },
+      contentSize: { width: 390, height: 2100 },
+      layoutMeasurement: { width: 390, height: 900 },
+    },
+  });
+
+  expect(await screen.findByText(CAFE_QUESTION)).toBeOnTheScreen();
+});
+
 it('shows undecided verdicts and due reviews under their filters', async () => {
   const decisionRecord = {
     chosenOption: 'Sell',
@@ -98,6 +112,17 @@ it('deletes a swiped council from the list, the server and the device', async ()
   expect((await backend.firestore.doc(`councils/${councilId}`).get()).exists).toBe(false);
   await waitUntil(async () => !(await readDeviceStorage()).includes(councilId));
   expect(await readCachedCouncils(user.userId)).toEqual([councils[1]]);
+});
+
+it('removes a council beyond the live page that another device has already deleted', async () => {
+  const { councils } = await openHistory([...Array(20).fill({}), { question: CAFE_QUESTION }]);
+  await typeInto(SEARCH_LABEL, 'cafe');
+  await swipeAndPressDelete('Café');
+  await backend.firestore.doc(`councils/${councils[20].id}`).delete();
+
+  await press('Delete council');
+
+  expect(await screen.findByText('No matching questions')).toBeOnTheScreen();
 });
 
 it('loads the history on a retry after an error', async () => {

@@ -1,5 +1,6 @@
 import { darkColors } from '@tercet/tokens/colors';
 import { screen, waitFor } from '@testing-library/react-native';
+import { disableNetwork } from 'firebase/firestore';
 import { AccessibilityInfo, Linking } from 'react-native';
 import { readCachedDetails } from '../../src/services/cache/verdictCache';
 import { findUnnamedControls } from '../support/app/accessibility';
@@ -149,6 +150,19 @@ it('opens the legal pages and the Paywall for a free user', async () => {
     ['privacy', 'terms'].map((page) => `${services.settings.publicBaseUrl}/${page}`),
   );
   expect(await screen.findByText('Tercet Pro')).toBeOnTheScreen();
+});
+
+it('opens the store’s subscription page for a Pro user', async () => {
+  const planExpiresAt = new Date('2100-01-01');
+  await launchInSettings(await createTestUser(backend, { plan: 'pro', planExpiresAt }));
+  await press('Manage subscription');
+  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('/account/subscriptions'));
+});
+
+it('is offline when Firestore is unreachable although NetInfo reports a connection', async () => {
+  const { services } = await launchInSettings(await createTestUser(backend));
+  await disableNetwork(services.firebase.firestore);
+  expect(await screen.findByText(/Some settings need a connection/)).toBeOnTheScreen();
 });
 
 it('says that each server action needs a connection, and keeps the typed confirmation', async () => {

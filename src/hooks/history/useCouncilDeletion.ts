@@ -1,7 +1,7 @@
 import type { Council } from '@tercet/domain/council';
 import { useCallback, useState } from 'react';
 import { showToast } from '../../errors/toasts';
-import { callFunction } from '../../services/firebase/callFunction';
+import { deleteCouncil } from '../../services/history/deleteCouncil';
 import { councilRemoved } from '../../store/councilsSlice';
 import { useAppDispatch } from '../common/storeHooks';
 import { useServerAction } from '../common/useServerAction';
@@ -27,7 +27,7 @@ export function useCouncilDeletion(onDeleted?: () => void): CouncilDeletion {
 
   const deletion = useServerAction(async () => {
     if (council === null) return;
-    await callFunction(firebase, 'deleteCouncil', { councilId: council.id });
+    await deleteCouncil(firebase, council.id);
     setIsVisible(false);
     onDeleted?.();
     dispatch(councilRemoved(council.id));

@@ -40,7 +40,7 @@ function CardNote({ text, icon, color }: CardNoteProps): ReactElement {
   return (
     <View style={styles.note}>
       <Icon name={icon} size={13} color={color} />
-      <AppText variant="caption" weight={500} color={color} numberOfLines={1}>
+      <AppText variant="caption" weight={500} color={color} numberOfLines={2}>
         {text}
       </AppText>
     </View>
@@ -54,7 +54,7 @@ export const CouncilCard = memo(function CouncilCard({
   searchTerms = [],
   onDelete,
 }: CouncilCardProps): ReactElement {
-  const isTextLarge = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const lineCount = useWindowDimensions().fontScale >= LARGE_FONT_SCALE ? 4 : 2;
   const { headline, details, partialNotice, decisionNotice } = summarizeCouncil(council, nowMs);
   return (
     <PressableArea
@@ -71,21 +71,14 @@ export const CouncilCard = memo(function CouncilCard({
             searchTerms={searchTerms}
             variant="paragraph"
             weight={500}
-            numberOfLines={isTextLarge ? 4 : 2}
+            numberOfLines={lineCount}
           />
-          <View style={!isTextLarge && styles.summaryRow}>
-            <AppText
-              variant="caption"
-              weight={600}
-              color={getHeadlineColor(council)}
-              numberOfLines={isTextLarge ? 2 : 1}
-            >
+          <AppText variant="caption" color="secondaryText" numberOfLines={lineCount}>
+            <AppText variant="caption" weight={600} color={getHeadlineColor(council)}>
               {headline}
             </AppText>
-            <AppText variant="caption" color="secondaryText" style={styles.details}>
-              {`${isTextLarge ? '' : '· '}${details.join(' · ')}`}
-            </AppText>
-          </View>
+            {` · ${details.join(' · ')}`}
+          </AppText>
           {partialNotice && <CardNote text={partialNotice} icon="time-outline" color="warning" />}
           {decisionNotice && (
             <CardNote text={decisionNotice} icon="bookmark-outline" color="secondaryText" />
@@ -102,7 +95,5 @@ export const councilCardStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  summaryRow: { flexDirection: 'row', gap: spacing.xs },
-  details: { flexShrink: 0 },
   note: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -62,6 +62,7 @@ export const SwipeableCouncilCard = memo(function SwipeableCouncilCard({
       onSwipeableOpenStartDrag={() => onOpenChange(council, true)}
       onSwipeableWillOpen={() => onOpenChange(council, true)}
       onSwipeableWillClose={() => onOpenChange(council, false)}
+      containerStyle={styles.container}
       childrenContainerStyle={styles.card}
     >
       <CouncilCard {...cardProps} onPress={isOpen ? ignorePress : onPress} />
@@ -70,7 +71,7 @@ export const SwipeableCouncilCard = memo(function SwipeableCouncilCard({
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  // The margins are inside the swipeable, so that the card slides to the screen's edge unclipped.
+  container: { overflow: 'visible' },
   card: { paddingHorizontal: spacing.lg },
   actions: { paddingRight: spacing.lg },
   deleteButton: {

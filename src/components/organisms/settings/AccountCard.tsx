@@ -22,7 +22,7 @@ function AccountCardSkeleton(): ReactElement {
   return (
     <Card accessible role="progressbar" aria-label="Loading your account" style={styles.row}>
       <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} />
-      <View style={[styles.text, styles.skeletonLines]}>
+      <View style={styles.skeletonLines}>
         <Skeleton width="70%" />
         <Skeleton width="50%" />
       </View>
@@ -51,15 +51,17 @@ export function AccountCard({
             {initial.toUpperCase()}
           </AppText>
         </LinearGradient>
-        <View style={styles.text}>
-          <AppText weight={600} numberOfLines={1} ellipsizeMode="middle">
-            {account.email}
-          </AppText>
-          <AppText variant="small" color="secondaryText">
-            {planDescription}
-          </AppText>
+        <View style={styles.details}>
+          <View style={styles.identity}>
+            <AppText weight={600} numberOfLines={1} ellipsizeMode="middle">
+              {account.email}
+            </AppText>
+            <AppText variant="small" color="secondaryText">
+              {planDescription}
+            </AppText>
+          </View>
+          {account.isPro && <Pill label="Pro" icon="star" />}
         </View>
-        {account.isPro && <Pill label="Pro" icon="star" />}
       </View>
       {hasPaymentProblem && (
         <Notice
@@ -81,6 +83,15 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  text: { flex: 1 },
-  skeletonLines: { gap: 10 },
+  // The badge wraps under the address when both do not fit.
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  identity: { maxWidth: '100%' },
+  skeletonLines: { flex: 1, gap: 10 },
 });

@@ -37,10 +37,10 @@ it.each(['', 'DELET', 'do not delete'])('blocks deletion after "%s" is typed', (
   expect(screen.getByLabelText('Delete my account')).toBeDisabled();
 });
 
-it('requires the word again after a cancel', () => {
+it('requires the word again after the sheet was closed', () => {
   renderSheet();
   typeConfirmation('DELETE');
-  fireEvent.press(screen.getByLabelText('Cancel'));
+  fireEvent.press(screen.getByLabelText('Close'));
   expect(screen.getByLabelText('Delete my account')).toBeDisabled();
 });
 

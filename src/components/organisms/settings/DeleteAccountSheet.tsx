@@ -5,10 +5,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isDeletionConfirmed } from '../../../wording/settings';
 import { AppText } from '../../atoms/AppText';
+import { AppButton } from '../../molecules/common/AppButton';
 import { Notice } from '../../molecules/common/Notice';
 import { TextButton } from '../../molecules/common/TextButton';
 import { TextField } from '../../molecules/common/TextField';
-import { ConfirmSheet } from '../common/ConfirmSheet';
+import { Sheet } from '../common/Sheet';
 
 const FIELD_LABEL = `Type ${DELETE_CONFIRMATION} to confirm`;
 
@@ -22,10 +23,12 @@ interface DeleteAccountSheetProps {
 }
 
 export function DeleteAccountSheet({
+  isVisible,
+  isPending,
   subscription,
   onManageSubscription,
+  onConfirm,
   onClose,
-  ...sheetProps
 }: DeleteAccountSheetProps): ReactElement {
   const [confirmation, setConfirmation] = useState('');
   const renewingPlatform = subscription?.status === 'canceled' ? undefined : subscription?.platform;
@@ -35,16 +38,37 @@ export function DeleteAccountSheet({
     onClose();
   }
 
+  // The field is in the footer, which stays above the keyboard while the explanation scrolls.
+  const footer = (
+    <>
+      <AppText aria-hidden variant="small" weight={600}>
+        {FIELD_LABEL}
+      </AppText>
+      <TextField
+        label={FIELD_LABEL}
+        value={confirmation}
+        onChangeText={setConfirmation}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <AppButton
+        label="Delete my account"
+        variant="danger"
+        isLoading={isPending}
+        isDisabled={!isDeletionConfirmed(confirmation)}
+        onPress={onConfirm}
+      />
+    </>
+  );
+
   return (
-    <ConfirmSheet
-      title="Delete your account?"
-      message="Your questions, verdicts, decisions and share links are deleted for good. This can’t be undone."
-      confirmLabel="Delete my account"
-      isDestructive
-      isConfirmDisabled={!isDeletionConfirmed(confirmation)}
-      onClose={closeSheet}
-      {...sheetProps}
-    >
+    <Sheet isVisible={isVisible} title="Delete your account?" footer={footer} onClose={closeSheet}>
+      <AppText color="secondaryText">
+        Your questions, verdicts, decisions and share links are deleted for good. This can’t be
+        undone.
+      </AppText>
       {renewingPlatform === 'ios' && (
         <View>
           <Notice
@@ -67,25 +91,10 @@ export function DeleteAccountSheet({
           message="We also cancel your Google Play subscription, so it won’t renew."
         />
       )}
-      <View style={styles.field}>
-        <AppText aria-hidden variant="small" weight={600}>
-          {FIELD_LABEL}
-        </AppText>
-        <TextField
-          label={FIELD_LABEL}
-          value={confirmation}
-          onChangeText={setConfirmation}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          enterKeyHint="done"
-        />
-      </View>
-    </ConfirmSheet>
+    </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   link: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
-  field: { gap: spacing.sm },
 });
