@@ -13,6 +13,7 @@ import { createDevicePersistence } from '../../../src/services/firebase/devicePe
 import type { TestUser } from '../createTestUser';
 import { backend } from './backend';
 import { mockDevice } from './device';
+import { recoverListenStream } from './recoverListenStream';
 
 interface StartOptions {
   /** The link that cold-starts the app. */
@@ -42,6 +43,7 @@ async function startApp(
   await stopApp();
   const device = mockDevice(initialUrl ?? null, isOffline);
   const firebase = createEmulatorClient(LOOPBACK_HOST, createDevicePersistence());
+  recoverListenStream(firebase.firestore);
   if (user)
     await signInWithCustomToken(firebase.auth, await backend.auth.createCustomToken(user.userId));
   if (isOffline) await disableNetwork(firebase.firestore);
