@@ -17,7 +17,8 @@ async function runCouncil(
   input: CouncilInput = context.input,
 ): Promise<string> {
   const user = await createTestUser(context.backend);
-  setFakeScript(input.question, script);
+  // The emulator can drop an update that coincides with the start of a listener.
+  setFakeScript(input.question, { screening: { delayMs: 1500 }, ...script });
   await context.openApp({ user });
   await typeDraft(context, input);
   await context.press('Submit');

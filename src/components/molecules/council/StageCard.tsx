@@ -12,10 +12,10 @@ export function StageCard({ isScreening }: { isScreening: boolean }): ReactEleme
       <BrandMark size={44} />
       <View style={styles.text}>
         <AppText weight={600}>
-          {isScreening ? 'Reading your question' : 'Three independent views'}
+          {isScreening ? 'Reading your question' : 'Three separate views'}
         </AppText>
         <AppText variant="small" color="secondaryText">
-          Each advisor answers on its own. None sees what the others say.
+          No advisor sees what the other two say.
         </AppText>
       </View>
     </Card>

@@ -42,12 +42,11 @@ export function ConsensusSummary({ tally, isInteractive }: ConsensusSummaryProps
 const useStyles = createThemedStyles((colors) => ({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.lg,
     paddingTop: 14,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, justifyContent: 'center', gap: 2 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingTop: 2 },
 }));

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.xs,
+    padding: spacing.xs,
+    paddingHorizontal: spacing.md,
   },
 });

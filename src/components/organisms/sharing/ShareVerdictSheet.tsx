@@ -35,7 +35,6 @@ export function ShareVerdictSheet(props: ShareVerdictSheetProps): ReactElement {
         />
         <AppButton
           label="Share picture"
-          icon="share-outline"
           isLoading={props.isSharingPicture}
           onPress={() => props.onSharePicture(pictureRef)}
           style={styles.button}
