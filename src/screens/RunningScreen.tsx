@@ -87,7 +87,7 @@ export function RunningScreen({ route, navigation }: RootScreenProps<'Running'>)
   const layoutProps = {
     title: 'Your council',
     onBack: navigation.goBack,
-    question: council?.question,
+    question: openCouncil.question,
   };
 
   if (ending || unavailableReason === 'deleted' || unavailableReason === 'error') {

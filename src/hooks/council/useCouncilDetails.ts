@@ -10,6 +10,8 @@ import { useCouncilDetailsSync } from './useCouncilDetailsSync';
 
 export interface OpenCouncil {
   council: Council | null;
+  /** Known before `council` for a question that was just submitted, so the header does not jump. */
+  question: string | undefined;
   instinct: Instinct | null;
   verdict: Verdict | null;
   /** Why nothing more will arrive. Null while the council is live or still loading. */
@@ -27,11 +29,15 @@ export function useCouncilDetails(councilId: string): OpenCouncil {
     (state) =>
       selectCouncilById(state, councilId) ?? selectCouncilDetails(state, councilId)?.council,
   );
+  const submittedQuestion = useAppSelector(({ draft: { submitted } }) =>
+    submitted?.councilId === councilId ? submitted.question.trim() : undefined,
+  );
   const instinct = useAppSelector((state) => selectCouncilDetails(state, councilId)?.instinct);
   const verdict = useAppSelector((state) => selectCouncilDetails(state, councilId)?.verdict);
 
   return {
     council: council ?? null,
+    question: council?.question ?? submittedQuestion,
     instinct: instinct ?? null,
     verdict: verdict ?? null,
     unavailableReason: failure?.reason ?? (isOffline && isCacheRead ? 'offline' : null),

@@ -15,7 +15,9 @@ export function StageCard({ isScreening }: { isScreening: boolean }): ReactEleme
           {isScreening ? 'Reading your question' : 'Three separate views'}
         </AppText>
         <AppText variant="small" color="secondaryText">
-          No advisor sees what the other two say.
+          {isScreening
+            ? 'Next, three advisors answer it, each on its own.'
+            : 'Each advisor answers without seeing the others’ answers.'}
         </AppText>
       </View>
     </Card>
