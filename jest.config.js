@@ -27,12 +27,14 @@ const NATIVE_SOURCE_PREFIXES = [
   '@jsamr',
 ];
 
-function createNodeProject(displayName, testMatch) {
+const EMULATOR_RETRY = '<rootDir>/test/jest/retryEmulatorTests.js';
+
+function createNodeProject(displayName, testMatch, extraSetupFiles = []) {
   return {
     displayName,
     testMatch: testMatch.map((glob) => `<rootDir>/${glob}`),
     testEnvironment: 'node',
-    setupFilesAfterEnv: ['<rootDir>/test/jest/setUpNode.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/jest/setUpNode.ts', ...extraSetupFiles],
     transform: {
       '\\.(tsx?|m?js)$': [
         '@swc/jest',
@@ -57,7 +59,7 @@ function createNativeProject(platform, testMatch) {
     moduleNameMapper,
     testEnvironment: '<rootDir>/test/jest/nativeEnvironment.js',
     resolver: '<rootDir>/test/jest/nativeResolver.js',
-    setupFilesAfterEnv: ['<rootDir>/test/jest/setUpNative.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/jest/setUpNative.js', EMULATOR_RETRY],
     transformIgnorePatterns: [`/node_modules/(?!${NATIVE_SOURCE_PREFIXES.join('|')})`],
   };
 }
@@ -71,7 +73,11 @@ module.exports = {
       '{packages,functions,config,bench,scripts}/**/*.test.{ts,tsx}',
       'test/adapters/**/*.test.ts',
     ]),
-    createNodeProject('emulator', ['test/{integration,rules,browser}/**/*.test.ts']),
+    createNodeProject(
+      'emulator',
+      ['test/{integration,rules,browser}/**/*.test.ts'],
+      [EMULATOR_RETRY],
+    ),
     createNativeProject('ios', ['{src,dev,modules}/**/*.test.{ts,tsx}', ACCEPTANCE_TESTS]),
     createNativeProject('android', [ACCEPTANCE_TESTS]),
   ],

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { councilSchema, isActiveStatus } from '@tercet/domain/council';
 import { DEFAULT_FLAGS } from '@tercet/domain/flags';
+import { DAY_MS } from '@tercet/domain/timeUnits';
 import { startCouncil } from '../../functions/src/councils/startCouncil';
 import { getCouncilRef, getUserRef } from '../../functions/src/documentRefs';
 import type { ServerContext } from '../../functions/src/serverContext';
@@ -11,7 +13,8 @@ import { removeFakeScript, setFakeScript } from './scratchFiles';
 
 export const TEST_LOGIN_EMAIL = 'demo@example.com';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+// The emulator can fail a commit that coincides with the end of a run's listener.
+const LISTENER_CLOSE_MS = 200;
 
 export async function seedFlags({ firestore }: ServerContext): Promise<void> {
   // Every local request comes from one address.
@@ -34,6 +37,7 @@ async function seedCouncil(
     120_000,
   );
   removeFakeScript(question);
+  await sleep(LISTENER_CLOSE_MS);
 
   const createdAt = new Date(Date.now() - ageDays * DAY_MS);
   const reviewAt = new Date(createdAt.getTime() + 30 * DAY_MS);
@@ -53,6 +57,6 @@ export async function seedTestLogin(context: ServerContext): Promise<void> {
     plan: 'pro',
     planExpiresAt: new Date(Date.now() + DAY_MS),
   });
-  await Promise.all(SAMPLE_COUNCILS.map((sample) => seedCouncil(context, userId, sample)));
+  for (const sample of SAMPLE_COUNCILS) await seedCouncil(context, userId, sample);
   await getUserRef(context.firestore, userId).update({ plan: 'free', planExpiresAt: null });
 }

@@ -15,8 +15,11 @@ export = createFunctions({
   context,
   secrets: { signIn: [], models: [], billing: [] },
   // The emulator runs one trigger at a time, so awaiting a run would delay every other council.
-  superviseRun: (run) => {
-    run.catch((error: unknown) => context.logger.error('run_failed', describeError(error)));
+  // It also ignores `retry`, so a failed run is repeated here once.
+  superviseRun: (startRun) => {
+    startRun()
+      .catch(startRun)
+      .catch((error: unknown) => context.logger.error('run_failed', describeError(error)));
     return Promise.resolve();
   },
 });

@@ -52,5 +52,5 @@ export = createFunctions({
   },
   secrets: { signIn: SIGN_IN_SECRETS, models: MODEL_SECRETS, billing: BILLING_SECRETS },
   // Cloud Functions gives an instance CPU time only until the trigger's promise settles.
-  superviseRun: (run) => run,
+  superviseRun: (startRun) => startRun(),
 });

@@ -14,8 +14,8 @@ export type CouncilCreatedEvent = FirestoreEvent<
   { councilId: string }
 >;
 
-/** Receives each council run. The trigger ends when the returned promise settles. */
-export type RunSupervisor = (run: Promise<void>) => Promise<void>;
+/** Starts each council run. The trigger ends when the returned promise settles. */
+export type RunSupervisor = (startRun: () => Promise<void>) => Promise<void>;
 
 const COUNCIL_PATH = 'councils/{councilId}';
 
@@ -32,7 +32,7 @@ export function declareCouncilTrigger(
     { document: COUNCIL_PATH, retry: true, timeoutSeconds: TIMEOUT_SECONDS, secrets },
     async ({ params, time }) => {
       try {
-        await superviseRun(runCouncil(context, params.councilId));
+        await superviseRun(() => runCouncil(context, params.councilId));
       } catch (error) {
         // Past the deadline no delivery can produce a verdict, and `expireCouncils` ends the council.
         const isOverdue = context.getCurrentTimeMs() >= Date.parse(time) + COUNCIL_DEADLINE_MS;

@@ -7,7 +7,7 @@ import { getCouncilRef } from '../../../functions/src/documentRefs';
 import { createHarness, START_TIME_MS, type CouncilHarness } from './councilHarness';
 
 function deliverEvent({ context }: CouncilHarness, councilId: string): Promise<void> {
-  const trigger = declareCouncilTrigger(context, (run) => run, []);
+  const trigger = declareCouncilTrigger(context, (startRun) => startRun(), []);
   const event = { params: { councilId }, time: new Date(START_TIME_MS).toISOString() };
   return trigger.run(event as CouncilCreatedEvent);
 }
