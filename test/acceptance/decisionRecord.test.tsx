@@ -1,5 +1,6 @@
 import type { DecisionRecord } from '@tercet/domain/decisionRecord';
 import { councilSchema } from '@tercet/domain/council';
+import { DAY_MS } from '@tercet/domain/timeUnits';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { findUnnamedControls } from '../support/app/accessibility';
 import { backend } from '../support/app/backend';
@@ -9,7 +10,6 @@ import { buildCouncilDetails } from '../support/councilFixtures';
 import { createTestUser } from '../support/createTestUser';
 import { writeCouncils } from '../support/writeCouncils';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const QUESTION = 'Should I move to Berlin this spring?';
 
 const DUE_RECORD: DecisionRecord = {

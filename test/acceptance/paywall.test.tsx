@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_FLAGS } from '@tercet/domain/flags';
 import { getDayKey } from '@tercet/domain/quota';
+import { DAY_MS } from '@tercet/domain/timeUnits';
 import { screen, waitFor } from '@testing-library/react-native';
 import { FakeStore } from '../../dev/billing/FakeStore';
 import { findUnnamedControls } from '../support/app/accessibility';
@@ -8,8 +9,6 @@ import { backend } from '../support/app/backend';
 import { launchApp } from '../support/app/launchApp';
 import { askQuestion, press } from '../support/app/userActions';
 import { createTestUser, type TestUser } from '../support/createTestUser';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function createQuestion() {
   return `Should I accept a job offer in another city? (${randomUUID()})`;

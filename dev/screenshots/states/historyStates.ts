@@ -2,12 +2,12 @@ import { mapAdvisors } from '@tercet/domain/advisors';
 import type { Council, CouncilDetails } from '@tercet/domain/council';
 import type { CouncilInput } from '@tercet/domain/councilInput';
 import type { Verdict } from '@tercet/domain/verdict';
+import { DAY_MS } from '@tercet/domain/timeUnits';
 import { buildCouncilDetails } from '../../../test/support/councilFixtures';
 import { createTestUser } from '../../../test/support/createTestUser';
 import { writeCouncils } from '../../../test/support/writeCouncils';
 import type { ScreenState, StateContext } from '../screenState';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const SWIPED_QUESTION = 'Should we raise prices before the spring launch?';
 
 function buildHistory(userId: string, input: CouncilInput): CouncilDetails[] {

@@ -1,11 +1,10 @@
 import type { CouncilInput } from '@tercet/domain/councilInput';
+import { DAY_MS } from '@tercet/domain/timeUnits';
 import type { DocumentData } from 'firebase-admin/firestore';
 import { buildCouncilDetails } from '../../../test/support/councilFixtures';
 import { createTestUser } from '../../../test/support/createTestUser';
 import { writeCouncils } from '../../../test/support/writeCouncils';
 import type { ScreenState, StateContext } from '../screenState';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const RECENT_SAMPLES = [
   {

@@ -1,11 +1,10 @@
 import { DEFAULT_FLAGS } from '@tercet/domain/flags';
 import { getDayKey } from '@tercet/domain/quota';
+import { DAY_MS } from '@tercet/domain/timeUnits';
 import { createTestUser } from '../../../test/support/createTestUser';
 import type { FakeStoreState } from '../../billing/FakeStore';
 import type { ScreenState, StateContext } from '../screenState';
 import { typeDraft } from './homeStates';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function openPaywall(
   { backend, openApp, page, press }: StateContext,

@@ -1,7 +1,6 @@
 import type { Council, CouncilDetails } from '@tercet/domain/council';
+import { MINUTE_MS } from '@tercet/domain/timeUnits';
 import { buildCouncilDetails } from '../councilFixtures';
-
-const MINUTE_MS = 60_000;
 
 /** Finished councils a minute apart, newest first. The questions are "Question number 0?" and so on. */
 export function buildHistory(
