@@ -51,6 +51,7 @@ export function HomeScreen(): ReactElement {
             <ReviewCard review={review} />
             <RecentCouncils
               {...recentCouncils}
+              isOffline={isOffline}
               onOpenHistory={() => navigation.navigate('Tabs', { screen: 'History' })}
               onSelectExample={prefillDraft}
             />

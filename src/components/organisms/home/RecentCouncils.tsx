@@ -13,6 +13,7 @@ import { HomeWelcome } from './HomeWelcome';
 interface RecentCouncilsProps {
   councils: Council[];
   status: 'loading' | 'ready' | 'error';
+  isOffline: boolean;
   nowMs: number;
   onOpenCouncil: (council: Council) => void;
   onOpenHistory: () => void;
@@ -22,6 +23,7 @@ interface RecentCouncilsProps {
 export function RecentCouncils({
   councils,
   status,
+  isOffline,
   nowMs,
   onOpenCouncil,
   onOpenHistory,
@@ -29,6 +31,17 @@ export function RecentCouncils({
 }: RecentCouncilsProps): ReactElement {
   if (councils.length === 0 && status === 'ready')
     return <HomeWelcome onSelectExample={onSelectExample} />;
+
+  if (councils.length === 0 && isOffline) {
+    return (
+      <MessageState
+        icon="cloud-offline-outline"
+        tone="neutral"
+        title="Nothing saved on this device yet"
+        message="Your councils will appear when you’re back online. You can write a question meanwhile."
+      />
+    );
+  }
 
   if (councils.length === 0 && status === 'error') {
     return (
