@@ -2,7 +2,13 @@ import { DEFAULT_FLAGS } from '@tercet/domain/flags';
 import { waitUntil } from '../waitUntil';
 import { backend } from './backend';
 
-const LOCK_TIMEOUT_MS = 90_000;
+const LOCK_TIMEOUT_MS = 60_000;
+
+/** Retries, because the emulator can fail a commit while one of the document's listeners closes. */
+function writeTimeoutFlag(advisorTimeoutMs: number) {
+  const flagsRef = backend.firestore.doc('config/flags');
+  return waitUntil(() => flagsRef.update({ advisorTimeoutMs }).catch(() => null));
+}
 
 /**
  * Sets the `advisorTimeoutMs` flag while `startRun` runs; a council keeps the value that it started
@@ -13,13 +19,11 @@ export async function withAdvisorTimeout(
   startRun: () => Promise<unknown>,
 ) {
   const lockRef = backend.firestore.doc('testLocks/advisorTimeoutMs');
-  const flagsRef = backend.firestore.doc('config/flags');
   await waitUntil(() => lockRef.create({}).catch(() => null), LOCK_TIMEOUT_MS);
   try {
-    await flagsRef.update({ advisorTimeoutMs });
+    await writeTimeoutFlag(advisorTimeoutMs);
     await startRun();
   } finally {
-    await flagsRef.update({ advisorTimeoutMs: DEFAULT_FLAGS.advisorTimeoutMs });
-    await lockRef.delete();
+    await writeTimeoutFlag(DEFAULT_FLAGS.advisorTimeoutMs).finally(() => lockRef.delete());
   }
 }
