@@ -133,7 +133,8 @@ it('keeps the one finished answer readable when a council fails', async () => {
 
 it('finishes a run that lost its connection, and shows the verdict on return', async () => {
   await askWithScript({ synthesis: { delayMs: 4000 } });
-  await screen.findByText('Your council');
+  // No commit is under way during the synthesis; the emulator fails one whose listener closes.
+  await screen.findByText('Comparing the answers');
 
   await app.setOffline(true);
   await screen.findByText(/The advisors keep working/);
