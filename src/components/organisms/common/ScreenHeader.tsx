@@ -8,6 +8,9 @@ import { BrandMark } from '../../atoms/BrandMark';
 import { ContentColumn } from '../../atoms/ContentColumn';
 import { IconButton } from '../../molecules/common/IconButton';
 
+// At a larger scale the title would leave no room for the controls beside it on a narrow phone.
+const MAX_TITLE_SCALE = 1.4;
+
 interface ScreenHeaderProps {
   title: string;
   hasBrandMark?: boolean;
@@ -47,6 +50,7 @@ export function ScreenHeader({
           variant="header"
           color="onGradient"
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
           style={styles.title}
         >
           {title}
@@ -65,5 +69,5 @@ const styles = StyleSheet.create({
     gap: 10,
   },
   backButton: { marginLeft: -spacing.md, marginRight: -spacing.sm },
-  title: { flexGrow: 1 },
+  title: { flexGrow: 1, flexShrink: 0 },
 });

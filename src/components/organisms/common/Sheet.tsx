@@ -1,11 +1,13 @@
+import { NavigationContext } from '@react-navigation/native';
 import { radii, sizes, spacing } from '@tercet/tokens/layout';
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { use, useEffect, type ReactElement, type ReactNode } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { AppText } from '../../atoms/AppText';
+import { FieldScrollView } from '../../atoms/FieldScrollView';
+import { SlideUpView } from '../../atoms/SlideUpView';
 import { IconButton } from '../../molecules/common/IconButton';
 import { ToastHost } from './ToastHost';
 
@@ -23,6 +25,14 @@ export function Sheet({ isVisible, title, onClose, footer, children }: SheetProp
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottomPadding = Math.max(insets.bottom, spacing.lg);
+  const navigation = use(NavigationContext);
+
+  // A modal stays above every screen, also above one that a link or a late response opens.
+  useEffect(
+    () => (isVisible ? navigation?.addListener('blur', onClose) : undefined),
+    [navigation, isVisible, onClose],
+  );
+
   return (
     <Modal
       visible={isVisible}
@@ -38,8 +48,7 @@ export function Sheet({ isVisible, title, onClose, footer, children }: SheetProp
         keyboardVerticalOffset={spacing.lg - bottomPadding}
         style={[styles.container, { paddingTop: insets.top + spacing.md }]}
       >
-        <Animated.View
-          entering={SlideInDown.duration(260)}
+        <SlideUpView
           onAccessibilityEscape={onClose}
           style={[styles.panel, { paddingBottom: bottomPadding }]}
         >
@@ -49,15 +58,9 @@ export function Sheet({ isVisible, title, onClose, footer, children }: SheetProp
             </AppText>
             <IconButton label="Close" icon="close" onPress={onClose} />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <FieldScrollView contentStyle={styles.content}>{children}</FieldScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
-        </Animated.View>
+        </SlideUpView>
       </KeyboardAvoidingView>
       {/* A modal covers the root toast host. */}
       <ToastHost />

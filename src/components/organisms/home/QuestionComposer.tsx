@@ -2,13 +2,14 @@ import { MAX_QUESTION_LENGTH } from '@tercet/domain/limits';
 import { measureText } from '@tercet/domain/text';
 import { radii, sizes, spacing } from '@tercet/tokens/layout';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { getErrorMessage } from '../../../errors/errorMessages';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { AppText } from '../../atoms/AppText';
 import { AppTextInput } from '../../atoms/AppTextInput';
 import { ContentColumn } from '../../atoms/ContentColumn';
 import { EdgeFade } from '../../atoms/EdgeFade';
+import { FieldScrollView } from '../../atoms/FieldScrollView';
 import { ChoiceChip } from '../../molecules/common/ChoiceChip';
 import { IconButton } from '../../molecules/common/IconButton';
 import { LengthCounter } from '../../molecules/common/LengthCounter';
@@ -43,11 +44,7 @@ export function QuestionComposer(props: QuestionComposerProps): ReactElement {
     <ContentColumn style={styles.column}>
       <EdgeFade />
       <View style={[styles.composer, !isEmpty && styles.activeComposer]}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.fields}
-        >
+        <FieldScrollView contentStyle={styles.fields}>
           {draft.followUpHints && <FollowUpHints hints={draft.followUpHints} />}
           <View style={styles.questionRow}>
             <AppTextInput
@@ -70,7 +67,7 @@ export function QuestionComposer(props: QuestionComposerProps): ReactElement {
             )}
           </View>
           {draft.areOptionsOpen && <OptionsEditor {...props} options={draft.options} />}
-        </ScrollView>
+        </FieldScrollView>
         {blockedMessage && !isEmpty && (
           <AppText variant="caption" color="secondaryText" style={styles.blockedMessage}>
             {blockedMessage}
