@@ -12,9 +12,10 @@ export const connectionSlice = createSlice({
     },
   },
   selectors: {
+    selectIsConnected: (state) => state.isConnected,
     selectIsOffline: (state) => !state.isConnected || !state.isFirestoreReachable,
   },
 });
 
 export const { connectionChanged, firestoreReachabilityChanged } = connectionSlice.actions;
-export const { selectIsOffline } = connectionSlice.selectors;
+export const { selectIsConnected, selectIsOffline } = connectionSlice.selectors;

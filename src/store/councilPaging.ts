@@ -1,4 +1,3 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
 import {
   fetchCouncilPage,
   RECENT_COUNCIL_COUNT,
@@ -11,20 +10,12 @@ import {
   pagingStatusChanged,
   selectCouncilsState,
 } from './councilsSlice';
-import type { AppStore } from './createAppStore';
-import { selectUserId } from './sessionSlice';
+import { dispatchForUser, type UserScope } from './dispatchForUser';
 
 const SCROLL_PAGE_SIZE = 50;
 const SEARCH_PAGE_SIZE = 500;
 
-export interface HistoryContext extends CouncilSource {
-  store: AppStore;
-}
-
-/** Drops the action when its user has signed out, so that a late response never reaches the next account. */
-export function dispatchForUser({ store, userId }: HistoryContext, action: UnknownAction): void {
-  if (selectUserId(store.getState()) === userId) store.dispatch(action);
-}
+export type HistoryContext = CouncilSource & UserScope;
 
 async function trackPaging(context: HistoryContext, load: () => Promise<void>): Promise<void> {
   dispatchForUser(context, pagingStatusChanged('loading'));

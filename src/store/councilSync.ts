@@ -13,7 +13,7 @@ import {
 } from '../services/history/councilQueries';
 import { isOlder, type CouncilCursor } from '../services/history/councilRange';
 import { fetchCouncilDetails } from '../services/history/fetchCouncilDetails';
-import { dispatchForUser, type HistoryContext } from './councilPaging';
+import type { HistoryContext } from './councilPaging';
 import {
   cachedCouncilsLoaded,
   councilSyncFailed,
@@ -23,7 +23,7 @@ import {
   selectCouncils,
   selectRecentCouncils,
 } from './councilsSlice';
-import { selectUserId } from './sessionSlice';
+import { dispatchForUser, isSignedIn } from './dispatchForUser';
 
 // A verdict is five documents, so a launch reads at most 20 councils, one count and 25 more.
 const PREFETCH_BATCH_SIZE = 5;
@@ -96,7 +96,7 @@ function saveListChanges({ store, userId }: HistoryContext): () => void {
   let savedCouncils = selectCouncils(store.getState());
   return store.subscribe(() => {
     const councils = selectCouncils(store.getState());
-    if (selectUserId(store.getState()) !== userId) {
+    if (!isSignedIn({ store, userId })) {
       closeCache(userId);
     } else if (councils !== savedCouncils) {
       savedCouncils = councils;

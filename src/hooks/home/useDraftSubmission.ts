@@ -9,6 +9,7 @@ import { setAiConsent } from '../../services/account/userDocument';
 import { playHaptic } from '../../services/device/haptics';
 import { callFunction } from '../../services/firebase/callFunction';
 import { selectIsOffline } from '../../store/connectionSlice';
+import { isSignedIn } from '../../store/dispatchForUser';
 import { getDraftInput, selectDraft, submitAccepted, submitStarted } from '../../store/draftSlice';
 import { selectUser } from '../../store/sessionSlice';
 import { useAppStore } from '../common/storeHooks';
@@ -41,6 +42,8 @@ export function useDraftSubmission(): DraftSubmission {
     store.dispatch(submitStarted(councilId));
     playHaptic('submit');
     await callFunction(firebase, 'startCouncil', { councilId, ...getDraftInput(draft) });
+    // Sign-out has cleared the draft, and a late response must not store it again.
+    if (!isSignedIn({ store, userId })) return;
     store.dispatch(submitAccepted({ ...draft, councilId }));
     navigation.navigate('Running', { councilId });
   }

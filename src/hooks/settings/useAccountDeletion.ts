@@ -1,7 +1,7 @@
 import { DELETE_CONFIRMATION } from '@tercet/domain/callables';
 import { signOutUser } from '../../services/auth/authentication';
 import { callFunction } from '../../services/firebase/callFunction';
-import { selectUserId } from '../../store/sessionSlice';
+import { isSignedIn } from '../../store/dispatchForUser';
 import { useAppStore } from '../common/storeHooks';
 import { useServices } from '../common/useServices';
 import { useUserId } from '../session/useUserId';
@@ -9,12 +9,7 @@ import { useConfirmedAction, type ConfirmedAction } from './useConfirmedAction';
 
 export function useAccountDeletion(): ConfirmedAction {
   const { firebase } = useServices();
-  const store = useAppStore();
-  const userId = useUserId();
-
-  function isSignedIn(): boolean {
-    return selectUserId(store.getState()) === userId;
-  }
+  const scope = { store: useAppStore(), userId: useUserId() };
 
   // The user listener signs out as soon as the account is gone, which can be long before the
   // function has removed every record and answered. The server finishes without the app.
@@ -22,8 +17,8 @@ export function useAccountDeletion(): ConfirmedAction {
     try {
       await callFunction(firebase, 'deleteAccount', { confirmation: DELETE_CONFIRMATION });
     } catch (error) {
-      if (isSignedIn()) throw error;
+      if (isSignedIn(scope)) throw error;
     }
-    if (isSignedIn()) await signOutUser(firebase);
+    if (isSignedIn(scope)) await signOutUser(firebase);
   }, 'Your account was deleted.');
 }

@@ -99,8 +99,11 @@ export async function launchApp({ store = new FakeStore(), ...options }: LaunchO
       current = await startApp({ store, shareSheet }, startOptions);
     },
     async setOffline(isOffline: boolean) {
+      // Firestore first: the app reconnects on the device's event, and must not be enabled twice.
+      const networkChange = isOffline ? disableNetwork : enableNetwork;
+      const firestoreChange = networkChange(current.services.firebase.firestore);
       act(() => current.device.setOffline(isOffline));
-      await (isOffline ? disableNetwork : enableNetwork)(current.services.firebase.firestore);
+      await firestoreChange;
     },
     openUrl: (url: string) => act(() => current.device.openUrl(url)),
   };
