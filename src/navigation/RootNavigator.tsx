@@ -8,6 +8,7 @@ import { createStackNavigator, TransitionPresets } from '@react-navigation/stack
 import * as SplashScreen from 'expo-splash-screen';
 import * as SystemUI from 'expo-system-ui';
 import { useEffect, useMemo, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useServices } from '../hooks/common/useServices';
 import { useSessionSync } from '../hooks/session/useSessionSync';
@@ -35,6 +36,11 @@ function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
   };
 }
 
+/** Gives each council its own screen, so that none inherits the state of another. */
+function getCouncilId({ params }: { params: { councilId: string } }): string {
+  return params.councilId;
+}
+
 export function RootNavigator(): ReactElement {
   const { publicBaseUrl } = useServices().settings;
   const userId = useSessionSync();
@@ -56,6 +62,8 @@ export function RootNavigator(): ReactElement {
           screenOptions={{
             headerShown: false,
             cardStyle: { flex: 1 },
+            // Without an animation, the navigator would turn off the back swipe.
+            gestureEnabled: Platform.OS === 'ios',
             ...(isMotionReduced && { animation: 'none' }),
           }}
         >
@@ -73,12 +81,12 @@ export function RootNavigator(): ReactElement {
               )}
             >
               <Stack.Screen name="Tabs" component={TabNavigator} />
-              <Stack.Screen name="Running" component={RunningScreen} />
-              <Stack.Screen name="Verdict" component={VerdictScreen} />
+              <Stack.Screen name="Running" component={RunningScreen} getId={getCouncilId} />
+              <Stack.Screen name="Verdict" component={VerdictScreen} getId={getCouncilId} />
               <Stack.Screen
                 name="Paywall"
                 component={PaywallScreen}
-                options={TransitionPresets.ModalSlideFromBottomIOS}
+                options={isMotionReduced ? undefined : TransitionPresets.ModalSlideFromBottomIOS}
               />
             </Stack.Group>
           )}
