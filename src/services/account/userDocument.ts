@@ -21,8 +21,10 @@ export function watchUser(
     (snapshot) => {
       observer.onReachabilityChange(!snapshot.metadata.fromCache);
       if (snapshot.metadata.fromCache) return;
-      if (snapshot.exists()) observer.onUser(userSchema.parse(snapshot.data()));
-      else observer.onAccountDeleted();
+      if (!snapshot.exists()) return observer.onAccountDeleted();
+      // An exception in a listener ends a release build, so an invalid document keeps the last one.
+      const result = userSchema.safeParse(snapshot.data());
+      if (result.success) observer.onUser(result.data);
     },
     (error) => {
       if (error.code === 'permission-denied') observer.onAccountDeleted();

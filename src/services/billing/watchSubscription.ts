@@ -2,6 +2,7 @@ import { subscriptionSchema, type Subscription } from '@tercet/domain/subscripti
 import { doc, onSnapshot, type Unsubscribe } from 'firebase/firestore';
 import type { FirebaseClient } from '../firebase/firebaseClient';
 
+/** Reports null for a missing or invalid document. */
 export function watchSubscription(
   { firestore }: FirebaseClient,
   userId: string,
@@ -12,7 +13,7 @@ export function watchSubscription(
     { includeMetadataChanges: true },
     (snapshot) => {
       if (snapshot.metadata.fromCache) return;
-      onSubscription(snapshot.exists() ? subscriptionSchema.parse(snapshot.data()) : null);
+      onSubscription(subscriptionSchema.safeParse(snapshot.data()).data ?? null);
     },
     // Access ends with the account, which `watchUser` handles.
     () => undefined,

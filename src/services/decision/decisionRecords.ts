@@ -49,7 +49,7 @@ export function watchNextReview(
     nextReviewQuery,
     { includeMetadataChanges: true },
     ({ docs: [snapshot], metadata }) => {
-      if (!metadata.fromCache) onCouncil(snapshot ? councilSchema.parse(snapshot.data()) : null);
+      if (!metadata.fromCache) onCouncil(councilSchema.safeParse(snapshot?.data()).data ?? null);
     },
     () => onCouncil(null),
   );
