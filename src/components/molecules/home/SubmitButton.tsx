@@ -1,6 +1,6 @@
 import { radii, sizes } from '@tercet/tokens/layout';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { Icon } from '../../atoms/Icon';
 import { PressableArea } from '../../atoms/PressableArea';
@@ -26,13 +26,15 @@ export function SubmitButton({
       aria-busy={isSubmitting}
       accessibilityHint={blockedMessage ?? undefined}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: isBlocked ? colors.muted : colors.primary }]}
     >
-      {isSubmitting ? (
-        <ActivityIndicator color={colors.onPrimary} />
-      ) : (
-        <Icon name="arrow-up" size={22} color={isBlocked ? 'secondaryText' : 'onPrimary'} />
-      )}
+      {/* Android sends no touch to a view with `aria-disabled`, only to its children. */}
+      <View style={[styles.button, { backgroundColor: isBlocked ? colors.muted : colors.primary }]}>
+        {isSubmitting ? (
+          <ActivityIndicator color={colors.onPrimary} />
+        ) : (
+          <Icon name="arrow-up" size={22} color={isBlocked ? 'secondaryText' : 'onPrimary'} />
+        )}
+      </View>
     </PressableArea>
   );
 }
