@@ -1,6 +1,7 @@
 import type { Council } from '@tercet/domain/council';
 import type { DecisionFormIssue, DecisionValues, ReviewValues } from '@tercet/domain/decisionForms';
 import type { DecisionRecord, OutcomeRating } from '@tercet/domain/decisionRecord';
+import type { ConfirmedAction } from './confirmation';
 
 /** A form in a sheet. Its values outlast a failed save and a closed sheet. */
 export interface SheetForm<Values> {
@@ -26,13 +27,7 @@ export interface DecisionControls extends ReviewControls {
   nowMs: number;
   decisionForm: SheetForm<DecisionValues>;
   openDecisionForm: (choices: string[]) => void;
-  removalSheet: {
-    isVisible: boolean;
-    isPending: boolean;
-    onConfirm: () => void;
-    onClose: () => void;
-  };
-  requestRemoval: () => void;
+  removal: ConfirmedAction;
 }
 
 export interface DueReview extends ReviewControls {

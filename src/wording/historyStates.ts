@@ -38,7 +38,7 @@ export const EMPTY_STATE_TEXTS: Record<Exclude<HistoryEmptyReason, 'loading'>, E
   offline: {
     icon: 'cloud-offline-outline',
     tone: 'neutral',
-    title: 'Nothing saved here yet',
+    title: 'Nothing saved on this device yet',
     message: 'Your history appears as soon as you’re back online.',
   },
   noCouncils: {

@@ -43,7 +43,7 @@ describe('describeFreeAllowance', () => {
     [5, false, /^Go beyond 5 free questions a month\.$/],
     [5, true, /^You’ve used your 5 free questions\.\nThey come back on (January 31|February 1)/],
     [1, true, /^You’ve used your 1 free question\.\nIt comes back/],
-    [0, true, /^Ask the council with Pro\.$/],
+    [0, true, /^Ask the advisors with Pro\.$/],
   ])('words a limit of %i when isUsedUp is %s', (freeMonthlyLimit, isUsedUp, expectedText) => {
     expect(describeFreeAllowance({ freeMonthlyLimit, isUsedUp }, NOW_MS)).toMatch(expectedText);
   });

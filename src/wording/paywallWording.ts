@@ -65,11 +65,15 @@ export function describeFreeAllowance(
   { freeMonthlyLimit, isUsedUp }: { freeMonthlyLimit: number; isUsedUp: boolean },
   nowMs: number,
 ): string {
-  if (freeMonthlyLimit === 0) return 'Ask the council with Pro.';
+  if (freeMonthlyLimit === 0) return 'Ask the advisors with Pro.';
   const allowance = formatQuantity(freeMonthlyLimit, 'free question');
   if (!isUsedUp) return `Go beyond ${allowance} a month.`;
   const subject = freeMonthlyLimit === 1 ? 'It comes' : 'They come';
   return `You’ve used your ${allowance}.\n${subject} back on ${describeMonthlyReset(nowMs)}.`;
+}
+
+export function describeProAllowance(proDailyLimit: number): string {
+  return `Up to ${formatQuantity(proDailyLimit, 'question')} a day.`;
 }
 
 /** "tomorrow at 1:00 AM" */

@@ -1,9 +1,8 @@
 import { isVerdictStatus, type Council } from '@tercet/domain/council';
 import { applyDecision, findDecisionIssue, getDecisionValues } from '@tercet/domain/decisionForms';
-import { useState } from 'react';
 import type { DecisionControls } from '../../types/decision';
+import { useConfirmedAction } from '../common/useConfirmedAction';
 import { useCurrentTime } from '../common/useCurrentTime';
-import { useServerAction } from '../common/useServerAction';
 import { useDecisionWriter } from './useDecisionWriter';
 import { useReviewForm } from './useReviewForm';
 import { useSheetForm } from './useSheetForm';
@@ -20,12 +19,7 @@ export function useDecisionRecord(council: Council | null): DecisionControls {
     findIssue: findDecisionIssue,
     save: (values) => writeRecord(applyDecision(record, values, Date.now())),
   });
-
-  const [isRemovalRequested, setIsRemovalRequested] = useState(false);
-  const removal = useServerAction(async () => {
-    await writeRecord(null);
-    setIsRemovalRequested(false);
-  });
+  const removal = useConfirmedAction(() => writeRecord(null), 'Decision removed.');
 
   return {
     ...reviewControls,
@@ -34,12 +28,6 @@ export function useDecisionRecord(council: Council | null): DecisionControls {
     nowMs,
     decisionForm: form,
     openDecisionForm: (choices) => open(getDecisionValues(record, choices)),
-    removalSheet: {
-      isVisible: isRemovalRequested,
-      isPending: removal.isPending,
-      onConfirm: () => removal.run(),
-      onClose: () => setIsRemovalRequested(false),
-    },
-    requestRemoval: () => setIsRemovalRequested(true),
+    removal,
   };
 }

@@ -2,10 +2,11 @@ import { DELETE_CONFIRMATION } from '@tercet/domain/callables';
 import { signOutUser } from '../../services/auth/authentication';
 import { callFunction } from '../../services/firebase/callFunction';
 import { isSignedIn } from '../../store/dispatchForUser';
+import type { ConfirmedAction } from '../../types/confirmation';
 import { useAppStore } from '../common/storeHooks';
+import { useConfirmedAction } from '../common/useConfirmedAction';
 import { useServices } from '../common/useServices';
 import { useUserId } from '../session/useUserId';
-import { useConfirmedAction, type ConfirmedAction } from './useConfirmedAction';
 
 export function useAccountDeletion(): ConfirmedAction {
   const { firebase } = useServices();

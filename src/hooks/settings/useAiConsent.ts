@@ -1,9 +1,10 @@
 import { setAiConsent } from '../../services/account/userDocument';
 import { selectUser } from '../../store/sessionSlice';
+import type { ConfirmedAction } from '../../types/confirmation';
 import { useAppSelector } from '../common/storeHooks';
+import { useConfirmedAction } from '../common/useConfirmedAction';
 import { useServices } from '../common/useServices';
 import { useUserId } from '../session/useUserId';
-import { useConfirmedAction, type ConfirmedAction } from './useConfirmedAction';
 
 interface AiConsent {
   /** Null until the user document has loaded. */

@@ -2,10 +2,11 @@ import { useEffect, useState } from 'react';
 import { showToast } from '../../errors/toasts';
 import { callFunction } from '../../services/firebase/callFunction';
 import { watchActiveShareLinks } from '../../services/sharing/shareLinks';
+import type { ConfirmedAction } from '../../types/confirmation';
+import { useConfirmedAction } from '../common/useConfirmedAction';
 import { useIsOffline } from '../common/useIsOffline';
 import { useServices } from '../common/useServices';
 import { useUserId } from '../session/useUserId';
-import { useConfirmedAction, type ConfirmedAction } from './useConfirmedAction';
 
 interface ShareLinkRevocation extends ConfirmedAction {
   /** Null until the server has answered, and while offline. */

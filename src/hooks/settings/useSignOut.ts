@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { showErrorToast } from '../../errors/toasts';
 import { signOutUser } from '../../services/auth/authentication';
+import type { ConfirmedAction } from '../../types/confirmation';
 import { useServices } from '../common/useServices';
-import type { ConfirmedAction } from './useConfirmedAction';
 
 /** Signing out needs no server, so it also works offline. */
 export function useSignOut(): ConfirmedAction {

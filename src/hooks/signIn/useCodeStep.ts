@@ -6,6 +6,7 @@ import { getErrorMessage } from '../../errors/errorMessages';
 import { showErrorToast, showToast } from '../../errors/toasts';
 import { signInWithCode } from '../../services/auth/authentication';
 import { codeEntryClosed, selectSignIn } from '../../store/signInSlice';
+import type { CodeRemedy, CodeStep } from '../../types/signIn';
 import { useAppDispatch, useAppSelector } from '../common/storeHooks';
 import { useCurrentTime } from '../common/useCurrentTime';
 import { useServerAction } from '../common/useServerAction';
@@ -13,21 +14,7 @@ import { useServices } from '../common/useServices';
 import { getNextCode } from './getNextCode';
 import { useCodeRequest } from './useCodeRequest';
 
-type Remedy = 'retype' | 'resend' | 'retry';
-
-interface CodeStep {
-  email: string;
-  code: string;
-  error: { message: string; remedy: Remedy } | null;
-  isVerifying: boolean;
-  isResending: boolean;
-  resendWaitSeconds: number;
-  onChangeCode: (text: string) => void;
-  onRetry: () => void;
-  onResend: () => void;
-}
-
-const REMEDIES: Partial<Record<AppErrorReason, Remedy>> = {
+const REMEDIES: Partial<Record<AppErrorReason, CodeRemedy>> = {
   wrong_code: 'retype',
   code_locked: 'resend',
   code_expired: 'resend',

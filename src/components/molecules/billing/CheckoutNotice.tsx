@@ -1,7 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 import type { IconName } from '../../../theme/icons';
 import { Card } from '../../atoms/Card';
+import { useAnnouncement } from '../../atoms/useAnnouncement';
 import { IconTextRow } from '../common/IconTextRow';
 
 interface CheckoutNoticeProps {
@@ -12,10 +12,7 @@ interface CheckoutNoticeProps {
 
 /** Takes the place of the price while nothing can be bought. */
 export function CheckoutNotice({ icon, title, message }: CheckoutNoticeProps): ReactElement {
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${title}. ${message}`),
-    [title, message],
-  );
+  useAnnouncement(`${title}. ${message}`);
   return (
     <Card>
       <IconTextRow icon={icon} tone="warning" title={title} description={message} />

@@ -1,11 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../atoms/AppText';
 import { Icon } from '../../atoms/Icon';
+import { useAnnouncement } from '../../atoms/useAnnouncement';
 
-/** An error beside its field. Screen readers announce it when it appears or changes. */
+/** An error beside its field. */
 export function FieldError({ message }: { message: string }): ReactElement {
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return (
     <View style={styles.row}>
       <Icon name="alert-circle" size={16} color="danger" style={styles.icon} />

@@ -1,11 +1,11 @@
-import { sizes, spacing } from '@tercet/tokens/layout';
+import { spacing } from '@tercet/tokens/layout';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { IconName } from '../../../theme/icons';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { AppText } from '../../atoms/AppText';
 import { Icon } from '../../atoms/Icon';
-import { PressableArea } from '../../atoms/PressableArea';
+import { PressableRow } from '../../atoms/PressableRow';
 
 interface SettingsRowProps {
   label: string;
@@ -30,13 +30,12 @@ export function SettingsRow({
 }: SettingsRowProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <PressableArea
+    <PressableRow
       label={value === undefined ? label : `${label}, ${value}`}
       role={isExternal ? 'link' : 'button'}
       aria-busy={isBusy}
       disabled={isBusy}
       onPress={onPress}
-      style={styles.row}
     >
       <Icon name={icon} size={22} color={color} />
       <View style={styles.text}>
@@ -54,19 +53,11 @@ export function SettingsRow({
       ) : (
         <Icon name={isExternal ? 'open-outline' : 'chevron-forward'} size={18} />
       )}
-    </PressableArea>
+    </PressableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
   text: {
     flex: 1,
     flexDirection: 'row',

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { formatQuantity } from '../../../wording/numbers';
-import { describeDailyReset } from '../../../wording/paywallWording';
+import { describeDailyReset, describeProAllowance } from '../../../wording/paywallWording';
 import { Pill } from '../../atoms/Pill';
 import { ScreenContainer } from '../../atoms/ScreenContainer';
 import { ActionBar } from '../../molecules/common/ActionBar';
@@ -21,10 +20,7 @@ export function DailyLimitView({
 }: DailyLimitViewProps): ReactElement {
   return (
     <ScreenContainer>
-      <PaywallHeader
-        message={`Up to ${formatQuantity(proDailyLimit, 'council')} a day.`}
-        onClose={onClose}
-      />
+      <PaywallHeader message={describeProAllowance(proDailyLimit)} onClose={onClose} />
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
         <MessageState
           icon="time-outline"

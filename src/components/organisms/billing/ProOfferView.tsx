@@ -1,7 +1,7 @@
 import { spacing } from '@tercet/tokens/layout';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { formatQuantity } from '../../../wording/numbers';
+import { describeProAllowance } from '../../../wording/paywallWording';
 import { AppText } from '../../atoms/AppText';
 import { ContentColumn } from '../../atoms/ContentColumn';
 import { FadeInView } from '../../atoms/FadeInView';
@@ -34,7 +34,7 @@ export function ProOfferView({
     {
       icon: 'infinite-outline',
       title: 'No monthly limit',
-      description: `Up to ${formatQuantity(proDailyLimit, 'council')} a day.`,
+      description: describeProAllowance(proDailyLimit),
     },
     {
       icon: 'git-compare-outline',

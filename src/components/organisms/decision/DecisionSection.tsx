@@ -30,7 +30,7 @@ export function DecisionSection({ decision, choices }: DecisionSectionProps): Re
             record={record}
             nowMs={nowMs}
             onEdit={openDecisionForm}
-            onRemove={decision.requestRemoval}
+            onRemove={decision.removal.requestConfirmation}
             onReview={decision.openReviewForm}
           />
         ) : (
@@ -51,7 +51,7 @@ export function DecisionSection({ decision, choices }: DecisionSectionProps): Re
         message="Your choice and its review are removed. The verdict stays."
         confirmLabel="Remove"
         isDestructive
-        {...decision.removalSheet}
+        {...decision.removal.sheet}
       />
     </View>
   );

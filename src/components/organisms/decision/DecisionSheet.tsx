@@ -10,10 +10,10 @@ import { CardList } from '../../atoms/CardList';
 import { AppButton } from '../../molecules/common/AppButton';
 import { ChoiceChip } from '../../molecules/common/ChoiceChip';
 import { FieldError } from '../../molecules/common/FieldError';
+import { LimitedTextField } from '../../molecules/common/LimitedTextField';
 import { RadioRow } from '../../molecules/common/RadioRow';
 import { SectionLabel } from '../../molecules/common/SectionLabel';
 import { TextButton } from '../../molecules/common/TextButton';
-import { LimitedTextField } from '../../molecules/decision/LimitedTextField';
 import { Sheet } from '../common/Sheet';
 
 interface DecisionSheetProps {

@@ -6,7 +6,7 @@ import { DECISION_ISSUE_MESSAGES } from '../../../wording/decisionWording';
 import { AppText } from '../../atoms/AppText';
 import { AppButton } from '../../molecules/common/AppButton';
 import { FieldError } from '../../molecules/common/FieldError';
-import { LimitedTextField } from '../../molecules/decision/LimitedTextField';
+import { LimitedTextField } from '../../molecules/common/LimitedTextField';
 import { OutcomePicker } from '../../molecules/decision/OutcomePicker';
 import { Sheet } from '../common/Sheet';
 

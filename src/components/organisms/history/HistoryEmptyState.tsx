@@ -1,9 +1,10 @@
 import { spacing } from '@tercet/tokens/layout';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { EMPTY_STATE_TEXTS, type HistoryEmptyReason } from '../../../wording/historyStates';
 import { ContentColumn } from '../../atoms/ContentColumn';
 import { Skeleton } from '../../atoms/Skeleton';
+import { useAnnouncement } from '../../atoms/useAnnouncement';
 import { AppButton } from '../../molecules/common/AppButton';
 import { MessageState } from '../../molecules/common/MessageState';
 import { CouncilCardSkeleton } from '../../molecules/history/CouncilCardSkeleton';
@@ -36,9 +37,7 @@ export function HistoryEmptyState({
 }: HistoryEmptyStateProps): ReactElement {
   // Focus stays in the search field: the result is announced, and it sits above the keyboard.
   const isSearchResult = reason === 'noMatches' || reason === 'noSavedMatches';
-  useEffect(() => {
-    if (isSearchResult) AccessibilityInfo.announceForAccessibility(EMPTY_STATE_TEXTS[reason].title);
-  }, [isSearchResult, reason]);
+  useAnnouncement(isSearchResult ? EMPTY_STATE_TEXTS[reason].title : null);
 
   if (reason === 'loading') return <HistorySkeleton />;
   return (

@@ -29,8 +29,9 @@ export function RecentCouncils({
   onOpenHistory,
   onSelectExample,
 }: RecentCouncilsProps): ReactElement {
-  if (councils.length === 0 && status === 'ready')
+  if (councils.length === 0 && status === 'ready') {
     return <HomeWelcome onSelectExample={onSelectExample} />;
+  }
 
   if (councils.length === 0 && isOffline) {
     return (

@@ -2,6 +2,7 @@ import { sizes, spacing } from '@tercet/tokens/layout';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../theme/ThemeProvider';
+import type { CodeStep } from '../../../types/signIn';
 import { formatClock } from '../../../wording/dates';
 import { AppText } from '../../atoms/AppText';
 import { ContentColumn } from '../../atoms/ContentColumn';
@@ -10,16 +11,7 @@ import { FieldError } from '../../molecules/common/FieldError';
 import { TextButton } from '../../molecules/common/TextButton';
 import { CodeField } from '../../molecules/signIn/CodeField';
 
-interface CodeFormProps {
-  email: string;
-  code: string;
-  error: { message: string; remedy: 'retype' | 'resend' | 'retry' } | null;
-  isVerifying: boolean;
-  isResending: boolean;
-  resendWaitSeconds: number;
-  onChangeCode: (text: string) => void;
-  onRetry: () => void;
-  onResend: () => void;
+interface CodeFormProps extends CodeStep {
   onChangeEmail: () => void;
 }
 

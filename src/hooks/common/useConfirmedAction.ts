@@ -1,11 +1,7 @@
 import { useState } from 'react';
 import { showToast } from '../../errors/toasts';
-import { useServerAction } from '../common/useServerAction';
-
-export interface ConfirmedAction {
-  requestConfirmation: () => void;
-  sheet: { isVisible: boolean; isPending: boolean; onConfirm: () => void; onClose: () => void };
-}
+import type { ConfirmedAction } from '../../types/confirmation';
+import { useServerAction } from './useServerAction';
 
 /** A server action behind a confirmation sheet. The sheet stays open when the action fails. */
 export function useConfirmedAction(

@@ -2,8 +2,8 @@ import { measureText } from '@tercet/domain/text';
 import { spacing } from '@tercet/tokens/layout';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LengthCounter } from '../common/LengthCounter';
-import { TextField } from '../common/TextField';
+import { LengthCounter } from './LengthCounter';
+import { TextField } from './TextField';
 
 interface LimitedTextFieldProps extends ComponentProps<typeof TextField> {
   value: string;

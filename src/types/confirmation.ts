@@ -1,0 +1,5 @@
+export interface ConfirmedAction {
+  requestConfirmation: () => void;
+  /** Props for `ConfirmSheet`. */
+  sheet: { isVisible: boolean; isPending: boolean; onConfirm: () => void; onClose: () => void };
+}
