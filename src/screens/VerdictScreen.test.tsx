@@ -41,7 +41,7 @@ it('opens a cached verdict offline, with its reasoning', async () => {
 it('says that an uncached verdict needs a connection', async () => {
   await renderCouncilScreen('Verdict', councilId, { isOffline: true });
 
-  expect(screen.getByText(/isn’t saved on this phone/)).toBeOnTheScreen();
+  expect(screen.getByText(/isn’t saved on this device/)).toBeOnTheScreen();
 });
 
 it('says that links need a connection while offline', async () => {

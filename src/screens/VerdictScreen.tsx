@@ -32,7 +32,10 @@ export function VerdictScreen({ route, navigation }: RootScreenProps<'Verdict'>)
   const { prefillDraft, replaceDraftSheet } = useDraftPrefill();
   const { openShareSheet, shareVerdictSheet } = useVerdictSharing(councilId);
   const { openReportSheet, reportSheet } = useVerdictReport(councilId);
-  const { requestDeletion, deleteCouncilSheet } = useCouncilDeletion(() => navigation.goBack());
+  const { requestDeletion, deleteCouncilSheet } = useCouncilDeletion(() => {
+    // The user can leave while the deletion runs, and `goBack` would then close another screen.
+    if (navigation.isFocused()) navigation.goBack();
+  });
   const layoutProps = { title: 'Verdict', onBack: navigation.goBack, question: council?.question };
 
   // The delete sheet has the same position in both results, so it stays open when the verdict goes.

@@ -10,7 +10,7 @@ export const UNAVAILABLE_STATES = {
   },
   offline: {
     title: 'You’re offline',
-    message: 'This council isn’t saved on this phone. It will open here when you’re back online.',
+    message: 'This council isn’t saved on this device. It will open here when you’re back online.',
   },
   share_unavailable: {
     title: 'This verdict is no longer available',

@@ -81,7 +81,7 @@ export const VERDICT_STATES: ScreenState[] = [
     prepare: async (context) => {
       await openUnloadedVerdict(context);
       await context.goOffline();
-      await context.waitForText('isn’t saved on this phone');
+      await context.waitForText('isn’t saved on this device');
     },
   },
   createVoteState('verdict-unanimous', SCORES.unanimous, { disagreements: [] }),

@@ -5,6 +5,7 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { AppText } from '../../atoms/AppText';
 import { ContentColumn } from '../../atoms/ContentColumn';
 import { FadeInView } from '../../atoms/FadeInView';
+import { useAnnouncement } from '../../atoms/useAnnouncement';
 import { AppButton } from '../common/AppButton';
 
 interface SkipAdvisorPromptProps {
@@ -20,11 +21,13 @@ export function SkipAdvisorPrompt({
   onSkip,
 }: SkipAdvisorPromptProps): ReactElement {
   const styles = useStyles();
+  const message = `${ADVISOR_NAMES[advisor]} is taking longer. You can go on without it, but it might have disagreed.`;
+  useAnnouncement(message);
   return (
     <FadeInView style={styles.panel}>
       <ContentColumn style={styles.column}>
-        <AppText aria-live="polite" variant="small" color="secondaryText" align="center">
-          {`${ADVISOR_NAMES[advisor]} is taking longer. You can go on without it, but it might have disagreed.`}
+        <AppText variant="small" color="secondaryText" align="center">
+          {message}
         </AppText>
         <AppButton
           label="Get the verdict now"

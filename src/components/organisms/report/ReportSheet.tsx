@@ -10,10 +10,9 @@ import type { ReportControls } from '../../../types/report';
 import { AppText } from '../../atoms/AppText';
 import { CardList } from '../../atoms/CardList';
 import { AppButton } from '../../molecules/common/AppButton';
-import { LengthCounter } from '../../molecules/common/LengthCounter';
+import { LimitedTextField } from '../../molecules/common/LimitedTextField';
 import { RadioRow } from '../../molecules/common/RadioRow';
 import { SectionLabel } from '../../molecules/common/SectionLabel';
-import { TextField } from '../../molecules/common/TextField';
 import { Sheet } from '../common/Sheet';
 
 const REASON_LABELS: Record<ReportReason, string> = {
@@ -32,8 +31,7 @@ export function ReportSheet({
   onSend,
   ...sheetProps
 }: ReportControls): ReactElement {
-  const commentLength = measureText(form.comment);
-  const isCommentTooLong = commentLength > MAX_NOTE_LENGTH;
+  const isCommentTooLong = measureText(form.comment) > MAX_NOTE_LENGTH;
   // The keyboard leaves little room, so it goes to the comment and the chosen reason.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const shownReasons = isKeyboardVisible && form.reason ? [form.reason] : REPORT_REASONS;
@@ -66,15 +64,15 @@ export function ReportSheet({
       </View>
       <View style={styles.comment}>
         <SectionLabel title={COMMENT_LABEL} />
-        <TextField
+        <LimitedTextField
           label={COMMENT_LABEL}
           placeholder="What should we know?"
           multiline
           value={form.comment}
+          lengthLimit={MAX_NOTE_LENGTH}
           onChangeText={(comment) => onFormChange({ ...form, comment })}
           errorMessage={isCommentTooLong ? getErrorMessage({ reason: 'comment_too_long' }) : null}
         />
-        <LengthCounter length={commentLength} maxLength={MAX_NOTE_LENGTH} />
       </View>
     </Sheet>
   );

@@ -31,7 +31,7 @@ export function ShareLinkDetails({
       <IconTextRow
         icon="lock-closed-outline"
         title="What stays private"
-        description="Your e-mail, the full reasoning, Instinct and what you decided."
+        description="Your e-mail address, the full reasoning, Instinct and what you decided."
       />
       {hasActiveLink && (
         <Card style={styles.activeLink}>
