@@ -68,6 +68,8 @@ const ACCEPTANCE_TESTS = 'test/acceptance/**/*.test.tsx';
 
 module.exports = {
   testTimeout: 120_000,
+  // Most suites wait for the emulators, so three workers also pay off on two cores.
+  maxWorkers: 3,
   projects: [
     createNodeProject('unit', [
       '{packages,functions,config,bench,scripts}/**/*.test.{ts,tsx}',
