@@ -1,5 +1,5 @@
 import { darkColors, lightColors, type Colors } from '@tercet/tokens/colors';
-import { StyleSheet } from 'react-native';
+import type { StyleSheet } from 'react-native';
 import { useTheme } from './ThemeProvider';
 
 /** Builds a style sheet once per theme, and returns a hook that selects the current one. */
