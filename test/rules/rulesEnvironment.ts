@@ -14,7 +14,7 @@ export const ACTORS = ['owner', 'other user', 'signed out', 'deleted user'] as c
 export type Actor = (typeof ACTORS)[number];
 
 export const OWNER_ID = 'owner-uid';
-export const OTHER_USER_ID = 'other-uid';
+const OTHER_USER_ID = 'other-uid';
 /** Has a valid ID token and no `users/{uid}` document. */
 export const DELETED_USER_ID = 'deleted-uid';
 

@@ -11,7 +11,7 @@ import { buildExpiry } from './interruptions';
 import { isOverdue, type StoredCouncil } from './storedCouncil';
 import { watchCouncil, type CouncilWatcher } from './watchCouncil';
 
-/** One delivery of the trigger. Its signals only stop model calls; `commit` protects the data. */
+/** One delivery of the trigger. Its signals only stop model calls; `commitChange` protects the data. */
 export interface Attempt extends CallScope, CouncilWatcher {
   context: ServerContext;
   councilRef: DocumentReference;
@@ -19,7 +19,7 @@ export interface Attempt extends CallScope, CouncilWatcher {
   council: StoredCouncil;
   input: CouncilInput;
   /** Commits in call order. Returns null when the attempt no longer holds the council. */
-  commit: (buildChange: ChangeBuilder) => Promise<CommittedChange | null>;
+  commitChange: (buildChange: ChangeBuilder) => Promise<CommittedChange | null>;
 }
 
 /** Past the deadline the reservation is gone, so the council fails instead of changing. */
@@ -50,7 +50,7 @@ export async function startAttempt(
   const watcher = watchCouncil(context, councilRef, claim);
   let lastCommit: Promise<CommittedChange | null> = Promise.resolve(claim);
 
-  function commit(buildChange: ChangeBuilder): Promise<CommittedChange | null> {
+  function commitChange(buildChange: ChangeBuilder): Promise<CommittedChange | null> {
     // One commit at a time, so the attempt's own writes never conflict. After a failed commit the
     // later ones fail too, and the next delivery resumes from the stored state.
     lastCommit = lastCommit.then(() => {
@@ -63,5 +63,15 @@ export async function startAttempt(
   }
 
   const input = { question: council.question, options: council.options };
-  return { context, client, flags, councilId, councilRef, council, input, commit, ...watcher };
+  return {
+    context,
+    client,
+    flags,
+    councilId,
+    councilRef,
+    council,
+    input,
+    commitChange,
+    ...watcher,
+  };
 }

@@ -67,7 +67,7 @@ async function runAdvisor(
   const outcome = await callModel(scope, 'advisor', advisor, (call) =>
     requestAdviceWithRetry(attempt, call, writer),
   ).finally(writer.stop);
-  await attempt.commit((council) =>
+  await attempt.commitChange((council) =>
     buildRunEnd(attempt.councilRef, council, advisor, toRunOutcome(outcome)),
   );
 }
@@ -77,7 +77,9 @@ export async function runAdvisors(attempt: Attempt): Promise<void> {
   const pendingAdvisors = listPendingAdvisors(attempt.council);
   if (pendingAdvisors.length === 0) return;
   // The model calls start while this commits.
-  const runCreation = attempt.commit((council) => buildRunCreation(attempt.councilRef, council));
+  const runCreation = attempt.commitChange((council) =>
+    buildRunCreation(attempt.councilRef, council),
+  );
   await Promise.all([
     runCreation,
     ...pendingAdvisors.map((advisor) => runAdvisor(attempt, advisor, runCreation)),

@@ -26,7 +26,7 @@ async function runStages(attempt: Attempt): Promise<void> {
       await runAdvisors(attempt);
       finalChange = await runSynthesis(attempt);
     }
-    await attempt.commit(() => finalChange);
+    await attempt.commitChange(() => finalChange);
   } finally {
     attempt.stop();
     await instinctRun;

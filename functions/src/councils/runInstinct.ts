@@ -16,7 +16,7 @@ export async function runInstinct(attempt: Attempt): Promise<void> {
     );
     if (outcome.errorCode !== null) return;
     const createdAt = new Date(context.getCurrentTimeMs());
-    await attempt.commit(() => ({
+    await attempt.commitChange(() => ({
       fields: { hasInstinct: true },
       addWrites: (batch) =>
         batch.set(getInstinctRef(councilRef), { ...outcome.output, councilId, createdAt }),

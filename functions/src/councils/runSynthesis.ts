@@ -32,7 +32,7 @@ export async function runSynthesis(attempt: Attempt): Promise<CouncilChange> {
   const providers = [...answers, ...absentAdvisors].map(({ advisor }) => advisor);
   const [verdict] = await Promise.all([
     requestVerdict(attempt, votes, providers),
-    attempt.commit(() => ({ fields: { status: 'synthesizing', tally: votes.tally } })),
+    attempt.commitChange(() => ({ fields: { status: 'synthesizing', tally: votes.tally } })),
   ]);
   if (!verdict) return { fields: { status: 'failed', failureReason: 'synthesis_unavailable' } };
   return buildCompletion(attempt, verdict);

@@ -5,7 +5,7 @@ export const TAGLINE = 'Three AI advisors. One clear verdict.';
 export const DISCLAIMER =
   'AI-generated. This is not professional financial, legal or medical advice.';
 export const CONSENSUS_CAPTION = 'Consensus, not certainty';
-export const TIE_HEADLINE = 'Too close to call';
+const TIE_HEADLINE = 'Too close to call';
 export const NO_AGREEMENT_TEXT = 'The advisors had no point in common.';
 export const NO_DISAGREEMENT_TEXT = 'The advisors raised no disagreement.';
 

@@ -24,7 +24,7 @@ export function useCheckout(onActivated: () => void): Checkout {
   const [grantedPlan, setGrantedPlan] = useState<Plan>('free');
   const reload = (): void => setState({ status: 'loading' });
 
-  async function subscribe(accountId: string): Promise<void> {
+  async function purchasePro(accountId: string): Promise<void> {
     const result = await runCheckout(services, accountId);
     switch (result.status) {
       case 'recorded':
@@ -40,7 +40,7 @@ export function useCheckout(onActivated: () => void): Checkout {
     }
   }
 
-  async function restore(): Promise<void> {
+  async function restorePro(): Promise<void> {
     const entitlement = await restorePurchases(services);
     if (entitlement) setGrantedPlan(entitlement.plan);
     else showToast('info', 'No subscription was found for this store account.');
@@ -63,7 +63,7 @@ export function useCheckout(onActivated: () => void): Checkout {
   const action = useServerAction(async (name: ActionName) => {
     if (billingAccountId === null) throw new AppError('unreachable');
     setLastAction(name);
-    await { subscribe, restore, retrySync }[name](billingAccountId);
+    await { subscribe: purchasePro, restore: restorePro, retrySync }[name](billingAccountId);
   });
 
   // The plan also changes without an action here, when a pending or unrecorded purchase completes.

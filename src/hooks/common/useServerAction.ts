@@ -38,9 +38,9 @@ export function useServerAction<Arguments extends unknown[]>(
     }
   }
 
-  function run(...args: Arguments): void {
+  function startAction(...args: Arguments): void {
     if (!isRunningRef.current) void runAction(args);
   }
 
-  return { run, isPending };
+  return { run: startAction, isPending };
 }

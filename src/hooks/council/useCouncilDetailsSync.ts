@@ -70,10 +70,10 @@ export function useCouncilDetailsSync(councilId: string): CouncilDetailsSync {
     return stopSync;
   }, [firebase, store, userId, councilId, retryCount]);
 
-  function retry(): void {
+  function retryLoad(): void {
     setFailure(null);
     setRetryCount(retryCount + 1);
   }
 
-  return { failure, isCacheRead, retry };
+  return { failure, isCacheRead, retry: retryLoad };
 }

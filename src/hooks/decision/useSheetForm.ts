@@ -52,13 +52,13 @@ export function useSheetForm<Values>({
     updateState({ isVisible: false, hasUnsavedChanges: false });
   });
 
-  function open(savedValues: Values, changes?: Partial<Values>): void {
+  function openForm(savedValues: Values, changes?: Partial<Values>): void {
     const hasUnsavedChanges = isSameSubject && state.hasUnsavedChanges;
     const values = { ...(hasUnsavedChanges ? state.values : savedValues), ...changes };
     setState({ subjectId, values, isVisible: true, hasUnsavedChanges, wasSubmitted: false });
   }
 
-  function submit(): void {
+  function submitForm(): void {
     if (issue === null) return saveAction.run();
     playHaptic('blocked');
     updateState({ wasSubmitted: true });
@@ -71,8 +71,8 @@ export function useSheetForm<Values>({
     isSaving: saveAction.isPending,
     onChange: (changes) =>
       updateState({ values: { ...state.values, ...changes }, hasUnsavedChanges: true }),
-    onSave: submit,
+    onSave: submitForm,
     onClose: () => updateState({ isVisible: false }),
   };
-  return { form, open };
+  return { form, open: openForm };
 }

@@ -55,7 +55,7 @@ export function useHistoryList(): HistoryListModel {
     if (canLoad && !isNarrowed) void loadOlderCouncils(context);
   }
 
-  function retry(): void {
+  function retryLoad(): void {
     if (list.status === 'error') dispatch(councilSyncRetried());
     else void (isNarrowed ? loadAllCouncils : loadOlderCouncils)(context);
   }
@@ -73,6 +73,6 @@ export function useHistoryList(): HistoryListModel {
     emptyReason: getEmptyReason(conditions),
     footerState: getFooterState(conditions),
     loadMore,
-    retry,
+    retry: retryLoad,
   };
 }

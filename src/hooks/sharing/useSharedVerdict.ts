@@ -37,10 +37,10 @@ export function useSharedVerdict(link: {
     };
   }, [firebase, link, retryCount]);
 
-  function retry(): void {
+  function retryLoad(): void {
     setResult(LOADING);
     setRetryCount(retryCount + 1);
   }
 
-  return { ...result, retry };
+  return { ...result, retry: retryLoad };
 }

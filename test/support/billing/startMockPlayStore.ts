@@ -24,7 +24,7 @@ interface PlayFields extends PurchaseFields<PlayState> {
 
 export type MockPlayStore = MockStore<PlayFields>;
 
-export const PLAY_ACCESS_TOKEN = 'test-access-token';
+const PLAY_ACCESS_TOKEN = 'test-access-token';
 
 const SUBSCRIPTION_STATES: Record<PlayState, string> = {
   trial: 'ACTIVE',
