@@ -36,11 +36,15 @@ export function describeTopScore({ recommendation, optionVotes }: AdvisorRun): s
   return topVote ? `Scored it ${topVote.score} out of 10` : null;
 }
 
+/** The line break after a heading or a list item that ends without punctuation. */
+const UNPUNCTUATED_LINE_BREAK = /([^\s.,:;!?]) *\n(?=\s*\S)/g;
+
 /** Partial Markdown as one line of plain text. A marker can be unclosed, so no parser applies. */
 export function formatLiveText(markdown: string): string {
   return markdown
-    .replace(/^\s*(#+|>|[-+*]|\d+\.)\s/gm, ' ')
+    .replace(/^ *(#+|>|[-+*]|\d+\.)\s/gm, ' ')
     .replace(/[*`]/g, '')
+    .replace(UNPUNCTUATED_LINE_BREAK, '$1 · ')
     .replace(/\s+/g, ' ')
     .trim();
 }

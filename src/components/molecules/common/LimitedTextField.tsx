@@ -1,11 +1,9 @@
 import { measureText } from '@tercet/domain/text';
-import { spacing } from '@tercet/tokens/layout';
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { LengthCounter } from './LengthCounter';
 import { TextField } from './TextField';
 
-interface LimitedTextFieldProps extends ComponentProps<typeof TextField> {
+interface LimitedTextFieldProps extends Omit<ComponentProps<typeof TextField>, 'counter'> {
   value: string;
   /** Shown in the counter. Unlike `maxLength`, it never truncates the text. */
   lengthLimit: number;
@@ -16,11 +14,9 @@ export function LimitedTextField({
   ...fieldProps
 }: LimitedTextFieldProps): ReactElement {
   return (
-    <View style={styles.field}>
-      <TextField {...fieldProps} />
-      <LengthCounter length={measureText(fieldProps.value)} maxLength={lengthLimit} />
-    </View>
+    <TextField
+      {...fieldProps}
+      counter={<LengthCounter length={measureText(fieldProps.value)} maxLength={lengthLimit} />}
+    />
   );
 }
-
-const styles = StyleSheet.create({ field: { gap: spacing.xs } });

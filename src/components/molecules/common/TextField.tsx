@@ -1,5 +1,5 @@
 import { radii, sizes, spacing } from '@tercet/tokens/layout';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import type { IconName } from '../../../theme/icons';
@@ -10,9 +10,16 @@ import { FieldError } from './FieldError';
 interface TextFieldProps extends Omit<AppTextInputProps, 'onFocus' | 'onBlur' | 'style'> {
   icon?: IconName;
   errorMessage?: string | null;
+  /** Shown under the field, at the end of the error's line. */
+  counter?: ReactNode;
 }
 
-export function TextField({ icon, errorMessage, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  icon,
+  errorMessage,
+  counter,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -32,7 +39,14 @@ export function TextField({ icon, errorMessage, ...inputProps }: TextFieldProps)
           {...inputProps}
         />
       </View>
-      {errorMessage ? <FieldError message={errorMessage} /> : null}
+      {(Boolean(errorMessage) || Boolean(counter)) && (
+        <View style={styles.footer}>
+          <View style={styles.error}>
+            {errorMessage ? <FieldError message={errorMessage} /> : null}
+          </View>
+          {counter}
+        </View>
+      )}
     </View>
   );
 }
@@ -51,6 +65,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   focusedFrame: { borderColor: colors.primary },
   invalidFrame: { borderColor: colors.danger },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  error: { flex: 1 },
   input: { flex: 1, minHeight: sizes.button - 2 },
   multilineInput: { minHeight: 96, maxHeight: 160, paddingVertical: spacing.md },
 }));

@@ -73,12 +73,20 @@ export const CouncilCard = memo(function CouncilCard({
             weight={500}
             numberOfLines={lineCount}
           />
-          <AppText variant="caption" color="secondaryText" numberOfLines={lineCount}>
-            <AppText variant="caption" weight={600} color={getHeadlineColor(council)}>
+          {/* Separate texts, so that clamping a long headline never hides the vote and the date. */}
+          <View style={styles.summary}>
+            <AppText
+              variant="caption"
+              weight={600}
+              color={getHeadlineColor(council)}
+              numberOfLines={lineCount}
+            >
               {headline}
             </AppText>
-            {` · ${details.join(' · ')}`}
-          </AppText>
+            <AppText variant="caption" color="secondaryText">
+              {details.join(' · ')}
+            </AppText>
+          </View>
           {partialNotice && <CardNote text={partialNotice} icon="time-outline" color="warning" />}
           {decisionNotice && (
             <CardNote text={decisionNotice} icon="bookmark-outline" color="secondaryText" />
@@ -95,5 +103,6 @@ export const councilCardStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: 2 },
   note: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

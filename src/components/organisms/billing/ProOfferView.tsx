@@ -53,9 +53,9 @@ export function ProOfferView({
       <PaywallHeader message={isCramped ? undefined : message} onClose={panelProps.onClose} />
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={isTablet && styles.tabletContent}
+        contentContainerStyle={[styles.content, isTablet && styles.tabletContent]}
       >
-        <ContentColumn style={styles.benefits}>
+        <ContentColumn style={[styles.benefits, isDocked && styles.dockedBenefits]}>
           {isCramped && <AppText weight={500}>{message}</AppText>}
           {benefits.map((benefit, index) => (
             <FadeInView key={benefit.title} index={index}>
@@ -71,8 +71,8 @@ export function ProOfferView({
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   tabletContent: {
-    flexGrow: 1,
     justifyContent: 'center',
     alignSelf: 'center',
     width: 480,
@@ -80,4 +80,10 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
   },
   benefits: { gap: spacing.lg, paddingTop: 20, paddingBottom: spacing.sm },
+  dockedBenefits: {
+    flexGrow: 1,
+    justifyContent: 'space-evenly',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+  },
 });

@@ -27,12 +27,12 @@ export function ConsentSheet({ onAllow, ...sheetProps }: ConsentSheetProps): Rea
       <IconTextRow
         icon="person-outline"
         title="For adults"
-        description="By allowing this you confirm that you’re 18 or older."
+        description="You confirm that you’re 18 or older."
       />
       <IconTextRow
         icon="shield-checkmark-outline"
         title="You stay in control"
-        description="You can withdraw this at any time in Settings."
+        description="Withdraw this any time in Settings."
       />
     </ConfirmSheet>
   );

@@ -46,8 +46,8 @@ export function ReportSheet({
   return (
     <Sheet title="Report this verdict" footer={sendButton} {...sheetProps}>
       {!isKeyboardVisible && (
-        <AppText variant="small" color="secondaryText">
-          Choose what’s wrong. Our team will read this question and its verdict to look into it.
+        <AppText color="secondaryText">
+          Choose what’s wrong. Our team will read this question and its verdict.
         </AppText>
       )}
       <View role="radiogroup" aria-label="Reason">

@@ -49,7 +49,7 @@ export function CodeForm(props: CodeFormProps): ReactElement {
       {needsNewCode && (
         <AppButton label="Send a new code" isLoading={isResending} onPress={props.onResend} />
       )}
-      <View style={styles.links}>
+      <View style={[styles.links, needsNewCode && styles.centeredLinks]}>
         {!canResend && (
           <AppText variant="small" color="secondaryText">
             {`Send again in ${formatClock(resendWaitSeconds)}`}
@@ -58,11 +58,7 @@ export function CodeForm(props: CodeFormProps): ReactElement {
         {canResend && !needsNewCode && (
           <TextButton label="Send again" disabled={isResending} onPress={props.onResend} />
         )}
-        <TextButton
-          label="Change e-mail"
-          onPress={props.onChangeEmail}
-          style={styles.changeEmail}
-        />
+        <TextButton label="Change e-mail" onPress={props.onChangeEmail} />
       </View>
     </ContentColumn>
   );
@@ -78,6 +74,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
   },
-  changeEmail: { marginLeft: 'auto' },
+  centeredLinks: { justifyContent: 'center' },
 });
