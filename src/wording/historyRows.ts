@@ -23,7 +23,8 @@ const FILTER_PREDICATES: Record<HistoryFilter, (council: Council, nowMs: number)
   toReview: ({ decisionRecord }, nowMs) => isReviewDue(decisionRecord, nowMs),
 };
 
-// Folding thousands of questions takes longer than a frame, so each is folded once.
+// Folding thousands of questions takes longer than a frame, so each is folded once, when it is
+// first listed, and never during a keystroke.
 const foldedQuestions = new WeakMap<Council, string>();
 
 function getFoldedQuestion(council: Council): string {
@@ -40,11 +41,13 @@ export function buildHistoryRows(
   councils: Council[],
   { searchTerms, filter, nowMs }: HistoryCriteria,
 ): HistoryRow[] {
-  const matches = councils.filter(
-    (council) =>
+  const matches = councils.filter((council) => {
+    const foldedQuestion = getFoldedQuestion(council);
+    return (
       FILTER_PREDICATES[filter](council, nowMs) &&
-      searchTerms.every((term) => getFoldedQuestion(council).includes(term)),
-  );
+      searchTerms.every((term) => foldedQuestion.includes(term))
+    );
+  });
 
   const rows: HistoryRow[] = [];
   let groupStartMs = Infinity;
