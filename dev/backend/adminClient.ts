@@ -1,3 +1,4 @@
+import { Agent } from 'node:http';
 import { getApps, initializeApp, type App } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
@@ -10,11 +11,14 @@ export interface AdminClient {
   firestore: Firestore;
 }
 
+// No keep-alive: the Auth emulator closes idle sockets, which a busy test process notices too late.
+const httpAgent = new Agent();
+
 /** Admin access to the emulator project that the dev app uses. */
 export function getAdminClient(): AdminClient {
   applyEmulatorEnvironment();
   const app =
     getApps().find(({ name }) => name === PROJECT_ID) ??
-    initializeApp({ projectId: PROJECT_ID }, PROJECT_ID);
+    initializeApp({ projectId: PROJECT_ID, httpAgent }, PROJECT_ID);
   return { app, auth: getAuth(app), firestore: getFirestore(app) };
 }
