@@ -10,7 +10,7 @@ function createGrpcError(code: GrpcStatus): Error {
 beforeEach(() => void jest.spyOn(Math, 'random').mockReturnValue(0));
 afterEach(() => void jest.restoreAllMocks());
 
-it.each(['FAILED_PRECONDITION', 'ALREADY_EXISTS', 'NOT_FOUND', 'ABORTED'] as const)(
+it.each(['FAILED_PRECONDITION', 'ALREADY_EXISTS', 'NOT_FOUND', 'ABORTED', 'UNKNOWN'] as const)(
   'runs again after %s and returns the result',
   async (statusName) => {
     const readAndCommit = jest

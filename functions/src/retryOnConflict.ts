@@ -11,14 +11,18 @@ const CONFLICT_CODES: unknown[] = [
   GrpcStatus.ABORTED,
 ];
 
+function getErrorCode(error: unknown): unknown {
+  return typeof error === 'object' && error !== null && 'code' in error ? error.code : undefined;
+}
+
 /** True when a write failed because a document changed, appeared or disappeared after it was read. */
 export function isWriteConflict(error: unknown): boolean {
-  return (
-    typeof error === 'object' &&
-    error !== null &&
-    'code' in error &&
-    CONFLICT_CODES.includes(error.code)
-  );
+  return CONFLICT_CODES.includes(getErrorCode(error));
+}
+
+/** After UNKNOWN the commit may or may not have applied. The next attempt's read tells which. */
+function isRetryable(error: unknown): boolean {
+  return isWriteConflict(error) || getErrorCode(error) === GrpcStatus.UNKNOWN;
 }
 
 /**
@@ -33,7 +37,7 @@ export async function retryOnConflict<Result>(
     try {
       return await readAndCommit();
     } catch (error) {
-      if (!isWriteConflict(error) || attemptCount === MAX_ATTEMPT_COUNT) throw error;
+      if (!isRetryable(error) || attemptCount === MAX_ATTEMPT_COUNT) throw error;
       await sleep(Math.random() * Math.min(MAX_BACKOFF_MS, 2 ** attemptCount));
     }
   }

@@ -4,6 +4,7 @@ import { removeSubscription } from '../billing/removeSubscription';
 import { getUserRef } from '../documentRefs';
 import { describeError } from '../logger';
 import { requireUser } from '../requireDocuments';
+import { retryOnConflict } from '../retryOnConflict';
 import type { ServerContext } from '../serverContext';
 import {
   deleteCouncils,
@@ -21,22 +22,29 @@ interface PendingDeletion {
   requestedAtMs: number;
 }
 
-/** Every step is safe to repeat. After a failure the marker stays for `finishAccountDeletions`. */
-async function runDeletionSteps(
+/** Every step is safe to repeat. */
+async function deleteRecords(
   context: ServerContext,
   { userId, emailKey, requestedAtMs }: PendingDeletion,
 ): Promise<void> {
-  const { auth, firestore, logger } = context;
+  const { auth, firestore } = context;
+  await deleteAuthUser(auth, userId);
+  await deleteOwnedDocuments(firestore, 'shareLinks', userId);
+  await deleteCouncils(context, userId);
+  await deleteOwnedDocuments(firestore, 'reports', userId);
+  await deleteRateLimits(firestore, userId);
+  await deleteSignInRecords(firestore, emailKey, requestedAtMs);
+  await removeSubscription(context, userId);
+  await firestore.collection(MARKER_COLLECTION).doc(userId).delete();
+}
+
+/** After a failure the marker stays for `finishAccountDeletions`. */
+async function runDeletionSteps(context: ServerContext, deletion: PendingDeletion): Promise<void> {
+  const { logger } = context;
+  const { userId, requestedAtMs } = deletion;
   const getAgeMs = (): number => context.getCurrentTimeMs() - requestedAtMs;
   try {
-    await deleteAuthUser(auth, userId);
-    await deleteOwnedDocuments(firestore, 'shareLinks', userId);
-    await deleteCouncils(context, userId);
-    await deleteOwnedDocuments(firestore, 'reports', userId);
-    await deleteRateLimits(firestore, userId);
-    await deleteSignInRecords(firestore, emailKey, requestedAtMs);
-    await removeSubscription(context, userId);
-    await firestore.collection(MARKER_COLLECTION).doc(userId).delete();
+    await retryOnConflict(() => deleteRecords(context, deletion));
     logger.info('account_deleted', { userId, ageMs: getAgeMs() });
   } catch (error) {
     logger.error('account_deletion_failed', { userId, ageMs: getAgeMs(), ...describeError(error) });

@@ -2,6 +2,7 @@ import type { ParsedRequest } from '@tercet/domain/callables';
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { getCouncilRef, listCouncilDocumentRefs } from '../documentRefs';
 import { requireOwnCouncil } from '../requireDocuments';
+import { retryOnConflict } from '../retryOnConflict';
 import type { ServerContext } from '../serverContext';
 import { cancelIfActive } from './cancelCouncil';
 
@@ -21,9 +22,11 @@ async function findReferringDocuments(
 
 async function deleteAtomically(firestore: Firestore, refs: DocumentReference[]): Promise<void> {
   if (refs.length === 0) return;
-  const batch = firestore.batch();
-  for (const ref of refs) batch.delete(ref);
-  await batch.commit();
+  await retryOnConflict(() => {
+    const batch = firestore.batch();
+    for (const ref of refs) batch.delete(ref);
+    return batch.commit();
+  });
 }
 
 /** Cancels the council, then deletes it with its subcollections, links and reports. Safe to repeat. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { requestSchemas } from '@tercet/domain/callables';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { deleteAccount, deleteAccountByEmail } from '../../../functions/src/account/deleteAccount';
 import { exportUserData } from '../../../functions/src/account/exportUserData';
 import { requestCode } from '../../../functions/src/auth/requestCode';
@@ -49,6 +50,15 @@ it('leaves neither the uid nor the address in Firestore or Auth', async () => {
 });
 
 it('leaves no subcollection, sign-in record or marker', async () => {
+  await deleteAccount(context, account.userId);
+
+  expect(await listRemainingRecords(context)).toEqual([]);
+});
+
+it('finishes within the call after a commit whose outcome is unknown', async () => {
+  const error = Object.assign(new Error('2 UNKNOWN'), { code: GrpcStatus.UNKNOWN });
+  interceptCommit(() => Promise.reject(error), 1);
+
   await deleteAccount(context, account.userId);
 
   expect(await listRemainingRecords(context)).toEqual([]);
